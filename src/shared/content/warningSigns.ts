@@ -21,10 +21,6 @@ const HEAVY_BLEEDING = {
   en: "Heavy bleeding",
   ro: "Sângerare abundentă",
 };
-const DANGER_TO_LIFE = {
-  en: "Either of you is thinking of suicide or may hurt someone",
-  ro: "Unul dintre voi se gândește la sinucidere sau ar putea răni pe cineva",
-};
 const PADS_OR_CLOTS = {
   en: "Bleeding that increases, or clots. A pad soaked within an hour means an ambulance",
   ro: "Sângerare care crește sau cheaguri. Dacă îmbibă un absorbant într-o oră, cheamă ambulanța",
@@ -105,7 +101,10 @@ export const WARNING_SIGNS: Record<WarningStage, WarningList> = {
             en: "She is pushing, or the baby’s head is showing",
             ro: "A început să împingă sau se vede capul bebelușului",
           },
-          DANGER_TO_LIFE,
+          {
+            en: "Either of you is thinking of suicide or may hurt someone",
+            ro: "Unul dintre voi se gândește la sinucidere sau ar putea răni pe cineva",
+          },
         ],
       },
       {
@@ -310,7 +309,7 @@ export const WARNING_SIGNS: Record<WarningStage, WarningList> = {
         signs: [
           {
             en: "Either of you has thoughts of suicide, self-harm or harming the baby: call the emergency number",
-            ro: "Unul dintre voi se gândește la sinucidere, să-și facă rău sau să-i facă rău bebelușului: sună la numărul de urgență",
+            ro: "Unul dintre voi se gândește să-și ia viața, să-și facă rău sau să-i facă rău bebelușului: sună la numărul de urgență",
           },
           LOSING_TOUCH,
           {
@@ -354,7 +353,7 @@ export const WARNING_SIGNS: Record<WarningStage, WarningList> = {
     groups: [
       {
         heading: AMBULANCE_HEADING,
-        signs: [HEAVY_BLEEDING, FIT_OR_COLLAPSE, BREATHING_OR_CHEST, SUDDEN_PAIN, DANGER_TO_LIFE],
+        signs: [HEAVY_BLEEDING, FIT_OR_COLLAPSE, BREATHING_OR_CHEST, SUDDEN_PAIN],
       },
       {
         heading: {
@@ -384,8 +383,8 @@ export const WARNING_SIGNS: Record<WarningStage, WarningList> = {
         },
         signs: [
           {
-            en: "Either of you has thoughts of self-harm: call the emergency number, and stay together",
-            ro: "Unul dintre voi se gândește să-și facă rău: sună la numărul de urgență și rămâneți împreună",
+            en: "Either of you has thoughts of suicide or self-harm: call the emergency number, and stay together",
+            ro: "Unul dintre voi se gândește să-și ia viața sau să-și facă rău: sună la numărul de urgență și rămâneți împreună",
           },
           LOSING_TOUCH,
           {
