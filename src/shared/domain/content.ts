@@ -104,3 +104,29 @@ export interface WarningList {
 }
 
 export type WarningStage = "pregnancy" | "afterBirth" | "afterLoss";
+
+export interface Vessel {
+  heightCm: number;
+  shape: "glass" | "cup" | "jar";
+}
+
+/** From this week the length includes the legs. */
+export const FIRST_CROWN_HEEL_WEEK = 20;
+
+export interface WeekSize {
+  lengthCm: number;
+  /** 0 stands for "under 1 g". */
+  weightG: number;
+  measured: "crownRump" | "crownHeel";
+  glass: Localized;
+  /** The drawing: `count` vessels stacked, or one holding `depthCm` of water. */
+  glassModel: Vessel & { count: number; depthCm: number | null };
+  object: Localized;
+  /** `sizeCm` is the object's `dimension`. With no emoji, a ruler is drawn. */
+  objectModel: { sizeCm: number; dimension: "length" | "width" | "height"; emoji: string | null };
+}
+
+export interface WeekContent extends WeekText, WeekSize {
+  trimester: Trimester;
+  milestone: boolean;
+}

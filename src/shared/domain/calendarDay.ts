@@ -1,0 +1,44 @@
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { getISODay } from "date-fns/getISODay";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+
+/** A day on the wall calendar, as `YYYY-MM-DD`. It has no time and no zone, and sorts as text. */
+export type CalendarDay = string;
+
+/** A time on the wall clock, as `HH:mm`. */
+export type ClockTime = string;
+
+export const dayOf = (moment: Date): CalendarDay => lightFormat(moment, "yyyy-MM-dd");
+
+export const timeOf = (moment: Date): ClockTime => lightFormat(moment, "HH:mm");
+
+export const momentAt = (day: CalendarDay, time: ClockTime): Date => parseISO(`${day}T${time}`);
+
+/** Day arithmetic runs at local noon, because some zones skip midnight when the clocks change. */
+export const noonOf = (day: CalendarDay): Date => momentAt(day, "12:00");
+
+export const isCalendarDay = (text: string): boolean =>
+  /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(noonOf(text).getTime());
+
+export const isClockTime = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+
+export const shiftDay = (day: CalendarDay, days: number): CalendarDay => dayOf(addDays(noonOf(day), days));
+
+export const daysFrom = (start: CalendarDay, end: CalendarDay): number =>
+  differenceInCalendarDays(noonOf(end), noonOf(start));
+
+/** 1 is Monday and 7 is Sunday. */
+export const weekdayOf = (day: CalendarDay): number => getISODay(noonOf(day));
+
+/** A date and a time as a form holds them. Either may be unfinished. */
+export interface MomentInput {
+  date: string;
+  time: string;
+}
+
+export const momentInputOf = (moment: Date): MomentInput => ({ date: dayOf(moment), time: timeOf(moment) });
+
+export const parseMoment = ({ date, time }: MomentInput): Date | null =>
+  isCalendarDay(date) && isClockTime(time) ? momentAt(date, time) : null;
