@@ -1,0 +1,46 @@
+/** Every text colour reaches a contrast of 4.5 on page, card, inset and soft. Text is never muted with opacity. */
+export const LIGHT = {
+  page: "#FFE0E0",
+  card: "#FFFFFF",
+  cardEdge: "#FFFFFF",
+  inset: "#FFEEF0",
+  soft: "#FFCCCC",
+  ink: "#732727",
+  muted: "#8A4747",
+  accent: "#A82E2E",
+  idle: "#5C5C5C",
+  button: "#FF9B9B",
+  onButton: "#732727",
+  outline: "#A56565",
+  progress: "#FFB3BA",
+  success: "#1E6631",
+  warning: "#705402",
+  danger: "#B30000",
+  water: "#8CCBF5",
+  scrim: "#1C101099",
+  shadow: "#7327271F",
+};
+
+export type Palette = typeof LIGHT;
+
+export const DARK: Palette = {
+  page: "#1C1010",
+  card: "#2E1B1B",
+  cardEdge: "#4A2C2C",
+  inset: "#3B2325",
+  soft: "#542C2C",
+  ink: "#FFE0E0",
+  muted: "#D9AFAF",
+  accent: "#FF9B9B",
+  idle: "#B3B3B3",
+  button: "#FF9B9B",
+  onButton: "#3D1414",
+  outline: "#A87878",
+  progress: "#8A4048",
+  success: "#6FD28A",
+  warning: "#FBBC05",
+  danger: "#FF8A8A",
+  water: "#6FB4E3",
+  scrim: "#000000B3",
+  shadow: "#00000000",
+};

@@ -1,0 +1,40 @@
+import { Nunito_400Regular } from "@expo-google-fonts/nunito/400Regular";
+import { Nunito_700Bold } from "@expo-google-fonts/nunito/700Bold";
+import { Platform, StyleSheet, type TextStyle } from "react-native";
+
+export const FONT_FILES = { Nunito_400Regular, Nunito_700Bold };
+
+const web = Platform.OS === "web";
+const family = (name: keyof typeof FONT_FILES) => (web ? `${name}, system-ui, sans-serif` : name);
+
+export const REGULAR = family("Nunito_400Regular");
+export const BOLD = family("Nunito_700Bold");
+
+/** Text follows the reader's size setting without limit, except where one word must fit across a small phone. */
+export const MAX_SCALE: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.3,
+  heading: 1.6,
+  lead: 1.6,
+  tab: 1,
+};
+
+function face(fontFamily: string, size: number, leading: number, maxScale = 10): TextStyle {
+  if (!web) return { fontFamily, fontSize: size, lineHeight: leading };
+  // A browser applies its text size setting only to relative units.
+  const scaled = (px: number) => `min(${px / 16}rem, ${px * maxScale}px)` as unknown as number;
+  return { fontFamily, fontSize: scaled(size), lineHeight: scaled(leading) };
+}
+
+export type TextVariant = "display" | "title" | "heading" | "lead" | "body" | "small" | "eyebrow" | "tab";
+
+export const TYPE = StyleSheet.create<Record<TextVariant, TextStyle>>({
+  display: face(BOLD, 34, 42, MAX_SCALE.display),
+  title: face(BOLD, 28, 36, MAX_SCALE.title),
+  heading: face(BOLD, 20, 27, MAX_SCALE.heading),
+  lead: face(REGULAR, 20, 26, MAX_SCALE.lead),
+  body: face(REGULAR, 16, 24),
+  small: face(REGULAR, 14, 20),
+  eyebrow: { ...face(BOLD, 12, 18), letterSpacing: 0.8, textTransform: "uppercase" },
+  tab: face(BOLD, 12, 16, MAX_SCALE.tab),
+});
