@@ -1,0 +1,47 @@
+import IconButton from "@/src/components/buttons/IconButton";
+import Row from "@/src/components/Row";
+import Txt from "@/src/components/Txt";
+import { LIVE_IN_BROWSER, useAnnouncement } from "@/src/components/useAnnouncement";
+import { FIRST_WEEK, LAST_WEEK } from "@/src/shared/domain/pregnancy";
+import { useWords } from "@/src/shared/i18n/useWords";
+import { StyleSheet, View } from "react-native";
+
+interface WeekStepperProps {
+  week: number;
+  onChange: (week: number) => void;
+  /** As the page's main heading. */
+  large?: boolean;
+  /** The parts are `<testID>-previous`, `-number` and `-next`. */
+  testID: string;
+}
+
+export default function WeekStepper({ week, onChange, large, testID }: WeekStepperProps) {
+  const { t } = useWords();
+  const title = t("week.title", { week });
+  useAnnouncement(title);
+  return (
+    <Row>
+      <IconButton
+        icon="chevron-back"
+        label={t("week.previous")}
+        disabled={week <= FIRST_WEEK}
+        onPress={() => onChange(week - 1)}
+        testID={`${testID}-previous`}
+      />
+      <View style={styles.middle} {...LIVE_IN_BROWSER}>
+        <Txt variant={large ? "title" : "heading"} level={large ? 1 : 2} centred testID={`${testID}-number`}>
+          {title}
+        </Txt>
+      </View>
+      <IconButton
+        icon="chevron-forward"
+        label={t("week.next")}
+        disabled={week >= LAST_WEEK}
+        onPress={() => onChange(week + 1)}
+        testID={`${testID}-next`}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ middle: { flex: 1 } });

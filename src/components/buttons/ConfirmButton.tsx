@@ -1,0 +1,40 @@
+import CapsuleButton from "@/src/components/buttons/CapsuleButton";
+import DialogModal from "@/src/components/modals/DialogModal";
+import Txt from "@/src/components/Txt";
+import { useWords } from "@/src/shared/i18n/useWords";
+import { useState } from "react";
+
+interface ConfirmButtonProps {
+  label: string;
+  question: string;
+  detail: string;
+  /** "Delete" unless given. */
+  answer?: string;
+  onConfirm: () => void;
+  testID: string;
+}
+
+/** A button for what cannot be undone. It asks first. */
+export default function ConfirmButton({ label, question, detail, answer, onConfirm, testID }: ConfirmButtonProps) {
+  const { t } = useWords();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <CapsuleButton kind="danger" label={label} onPress={() => setAsking(true)} testID={testID} />
+      {asking && (
+        <DialogModal
+          destructive
+          title={question}
+          confirmLabel={answer ?? t("common.delete")}
+          onCancel={() => setAsking(false)}
+          onConfirm={() => {
+            setAsking(false);
+            onConfirm();
+          }}
+        >
+          <Txt>{detail}</Txt>
+        </DialogModal>
+      )}
+    </>
+  );
+}

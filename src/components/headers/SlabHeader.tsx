@@ -1,0 +1,22 @@
+import { COLUMN, RADIUS, SPACE, themed } from "@/src/shared/theme/theme";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+interface SlabHeaderProps {
+  children: ReactNode;
+}
+
+export default function SlabHeader({ children }: SlabHeaderProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.slab, { paddingTop: useSafeAreaInsets().top }]}>
+      <View style={styles.column}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  slab: { backgroundColor: palette.card, borderBottomLeftRadius: RADIUS.slab, borderBottomRightRadius: RADIUS.slab },
+  column: { ...COLUMN, paddingHorizontal: SPACE.m, paddingVertical: 12 },
+}));
