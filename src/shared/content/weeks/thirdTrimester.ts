@@ -3,14 +3,14 @@ import type { WeekText } from "@/src/shared/domain/content";
 export const THIRD_TRIMESTER: readonly WeekText[] = [
   {
     week: 28,
-    babyHeading: { en: "Lashes and a breathing rhythm", ro: "Gene și un ritm de respirație" },
+    babyHeading: { en: "Lashes and a breathing rhythm", ro: "Are gene și exersează respirația" },
     baby: {
-      en: "The third trimester begins with the eyes partly open and the lashes in place. The brain can now direct rhythmic breathing movements, a steady rehearsal for the real thing. The heart has slowed from its early gallop to about 140 beats a minute, which is probably still double your own.",
-      ro: "Al treilea trimestru îl găsește pe bebeluș cu ochii întredeschiși și cu genele formate. Creierul poate comanda acum mișcări ritmice de respirație, o repetiție pentru ce va urma. Inima s-a mai domolit față de galopul de la început și bate de vreo 140 de ori pe minut, cam de două ori mai repede decât a ta.",
+      en: "The third trimester begins with the eyes partly open and the lashes in place. The brain can now direct rhythmic breathing movements. The heart has slowed from about 170 beats a minute in week 9 to about 140. Take your own pulse for comparison.",
+      ro: "Al treilea trimestru îl găsește pe bebeluș cu ochii întredeschiși și cu genele formate. Creierul poate comanda acum mișcări ritmice de respirație. Inima a încetinit de la vreo 170 de bătăi pe minut, în săptămâna 9, la vreo 140. Ia-ți pulsul, ca să ai cu ce compara.",
     },
     partner: {
-      en: "Heartburn, a strained back and puffy ankles can all turn up in the same evening. Swelling is worth telling her midwife or doctor about, and sudden swelling means phoning at once.",
-      ro: "Arsurile, durerea de spate și gleznele umflate se pot aduna toate în aceeași seară. Medicul trebuie să știe că se umflă, iar dacă se întâmplă brusc, sunați-l imediat.",
+      en: "Heartburn, a strained back and puffy ankles can all turn up in the same evening. Her doctor or midwife should hear about any swelling. If it comes on suddenly, phone at once.",
+      ro: "Arsurile la stomac, durerea de spate și gleznele umflate se pot aduna toate în aceeași seară. Medicul trebuie să afle de orice umflare, iar dacă apare brusc, sunați-l imediat.",
     },
     partnerFeelings: {
       en: "Reaching the last third can bring pride, anticipation and a jolt of nerves. The birth used to be months away, and she may have started counting it in weeks.",
@@ -18,8 +18,8 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     },
     dadActionHeading: { en: "Set up the bed for side sleeping", ro: "Pregătește patul pentru somnul pe o parte" },
     dadAction: {
-      en: "From now, the advice is to fall asleep on her side, left or right, naps included. If she wakes on her back, she just turns over. Get her the pillows to make it comfortable: one between the knees, one under the bump, and yours if it is the best.",
-      ro: "De acum se recomandă să adoarmă pe o parte, stânga sau dreapta, inclusiv ziua. Dacă se trezește pe spate, doar se întoarce. Fă-i rost de pernele de care are nevoie: una între genunchi, una sub burtă și a ta, dacă e cea mai bună.",
+      en: "From now on, the advice is for her to fall asleep on her side, left or right, naps included. If she wakes on her back, she just turns over. Get her the pillows to make it comfortable: one between the knees, one under the bump, and yours if it is the best.",
+      ro: "De acum i se recomandă să adoarmă pe o parte, pe stânga sau pe dreapta, inclusiv ziua. Dacă se trezește pe spate, e de ajuns să se întoarcă. Fă-i rost de pernele de care are nevoie: una între genunchi, una sub burtă și a ta, dacă e cea mai bună.",
     },
     selfCare: false,
     aroundNow: {
@@ -29,7 +29,7 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     toastHeading: { en: "To the last third", ro: "Pentru ultimul trimestru" },
     toast: {
       en: "To the last third. To you, for getting through ordinary days while making a whole person at the same time. And to the one who kicks you at night: take your time, we’re still getting the place ready.",
-      ro: "Pentru ultimul trimestru. Pentru tine, care le faci față zilelor obișnuite și, pe deasupra, crești un om. Și pentru cine îți dă ghionturi noaptea: nu te grăbi, încă îți pregătim locul.",
+      ro: "Pentru ultimul trimestru. Pentru tine, care îți vezi de toate și, pe deasupra, crești un om. Și pentru cine îți dă ghionturi noaptea: nu te grăbi, încă îți pregătim locul.",
     },
     sources: ["CDC-HEAR", "FEEL", "MAYO3", "MUMBABY", "NHS-DORSET", "NHS-VAX", "NHS-WK", "SIDE", "US-VISITS"],
   },
@@ -37,7 +37,7 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     week: 29,
     babyHeading: { en: "Kicking, stretching, grasping", ro: "Lovește, se întinde, apucă" },
     baby: {
-      en: "The baby can kick, stretch and make grasping movements, and with a hand on the bump you may be able to tell a sharp jab from a long, slow push. The main work from here is less about building new parts than maturing the organs and laying down fat.",
+      en: "The baby can kick, stretch and make grasping movements, and with a hand on the bump you may be able to tell a sharp jab from a long, slow push. From here, the main work is maturing the organs and laying down fat.",
       ro: "Bebelușul dă din picioare, se întinde și face mișcări de apucare. Cu palma pe burtică, poți ajunge să deosebești un ghiont scurt de o împingere lungă și lentă. De acum are două lucruri importante de făcut: să-și maturizeze organele și să adune grăsime sub piele.",
     },
     partner: {
@@ -45,10 +45,10 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
       ro: "Scările o pot lăsa fără suflu, iar în pat își găsește tot mai greu locul. Dacă respiră cu greutate sau o doare în piept, cereți imediat ajutor medical.",
     },
     partnerFeelings: {
-      en: "People may keep telling her to sleep while she can, just when she can’t. If she is short-tempered after a bad night, sympathy is likely to go down better than sleep tips.",
-      ro: "Toți îi spun să doarmă cât mai poate, tocmai când nu mai poate. Dacă e irascibilă după o noapte proastă, puțină înțelegere îi prinde mai bine decât încă un sfat.",
+      en: "People may keep telling her to sleep while she can, just when she can’t. After a bad night, even a good sleep tip can sound like one more thing she is getting wrong.",
+      ro: "Poate i se tot spune să doarmă acum, cât mai are ocazia, tocmai când nu reușește. După o noapte proastă, până și un sfat bun despre somn îi poate părea un reproș.",
     },
-    dadActionHeading: { en: "Do a trial run to the hospital", ro: "Fă drumul până la maternitate" },
+    dadActionHeading: { en: "Do a trial run to the hospital", ro: "Fă un drum de probă până la maternitate" },
     dadAction: {
       en: "Make the journey the way you would on the day, by car or taxi, and time it. Go right to the maternity entrance, and find out which door is open at night and where you can stop. Save that exact spot in your phone, with a second route.",
       ro: "Parcurge traseul așa cum l-ai face în ziua nașterii, cu mașina sau cu taxiul, și vezi cât durează. Mergi până la camera de gardă: află pe unde se intră noaptea și unde poți opri. Salvează locul exact în telefon, cu tot cu o rută de rezervă.",
@@ -63,21 +63,21 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     week: 30,
     babyHeading: { en: "Eyes wide open", ro: "Cu ochii larg deschiși" },
     baby: {
-      en: "The eyes can now open wide, although sight has a long way to go and will keep developing after the birth. Some babies already have a good head of hair. Out of view, the bone marrow is making red blood cells, a job it will keep for the rest of your child’s life.",
-      ro: "Bebelușul poate deschide ochii larg, deși vederea mai are mult până să se formeze și va continua să se dezvolte și după naștere. Unii copii au deja păr din belșug. Măduva oaselor produce acum globule roșii, lucru pe care îl va face toată viața.",
+      en: "The eyes can now open wide, although sight has a long way to go and will keep developing after the birth. Some babies already have a good head of hair. Inside the bones, the marrow is now making red blood cells.",
+      ro: "Bebelușul poate deschide acum ochii larg, dar vederea mai are cale lungă și va continua să se dezvolte și după naștere. Unii copii au deja păr din belșug. În interiorul oaselor, măduva produce globule roșii.",
     },
     partner: {
-      en: "Sleep may come in short stretches, with every turn in bed a small operation. She can spend nine hours lying down and still get up tired, so a daytime nap is worth protecting.",
-      ro: "Somnul poate veni în reprize scurte, iar fiecare întoarcere în pat devine o întreagă manevră. Poate sta culcată nouă ore și să se ridice tot obosită, așa că ai grijă să aibă liniște când ațipește ziua.",
+      en: "Poor sleep is common at this stage. Turning over can take planning, and nine hours in bed may hold very little rest. If she manages a nap, take over the door and the phone.",
+      ro: "În perioada aceasta, multe femei dorm prost. Fiecare întoarcere în pat poate fi o întreagă manevră, iar după nouă ore de stat culcată se poate ridica tot obosită. Dacă ațipește ziua, răspunde tu la ușă și la telefon.",
     },
     partnerFeelings: {
-      en: "Dreams about the baby or the birth can be vivid and unsettling, and the mood may last into the morning. She may just want to tell you one, with no interpretation needed.",
-      ro: "Visele despre copil sau despre naștere pot fi intense și tulburătoare, iar neliniștea o poate urmări și dimineața. Uneori vrea doar să ți le povestească, fără să i le tălmăcești.",
+      en: "Dreams about the baby or the birth can be unsettling, and the mood may last into the morning. If she tells you one, she may only want it out of her head.",
+      ro: "Visele despre copil sau despre naștere pot fi tulburătoare, iar neliniștea o poate urmări și dimineața. Dacă îți povestește unul, poate vrea doar să scape de el.",
     },
     dadActionHeading: { en: "Ask a father what it was like", ro: "Întreabă un tată cum a fost" },
     dadAction: {
-      en: "Ring a friend or colleague with a young child and ask what was hardest for him in the first month, and what helped. Wait for the second answer, the one after the joke. You will come away with someone you can message on a bad night.",
-      ro: "Sună un prieten sau un coleg cu copil mic și întreabă-l ce i-a fost cel mai greu în prima lună și ce l-a ajutat. Așteaptă al doilea răspuns, cel de după glumă. Așa vei avea cui să-i scrii într-o noapte grea.",
+      en: "Ring a friend or colleague with a young child and ask what was hardest for him in the first month, and what helped. Wait for the second answer, the one after the joke. Before you hang up, ask whether you can message him on a bad night.",
+      ro: "Sună un prieten sau un coleg cu copil mic și întreabă-l ce i-a fost cel mai greu în prima lună și ce l-a ajutat. Așteaptă al doilea răspuns, cel de după glumă. Înainte să închizi, întreabă-l dacă poți să-i scrii într-o noapte grea.",
     },
     selfCare: true,
     aroundNow: {
@@ -90,14 +90,14 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
   },
   {
     week: 31,
-    babyHeading: { en: "Filling out", ro: "Începe să se împlinească" },
+    babyHeading: { en: "Filling out", ro: "Se rotunjește" },
     baby: {
-      en: "Most of the major development is now done, and the baby turns to putting on weight, quickly. As fat builds up, the wrinkles smooth away and the arms and legs grow plumper. There is still plenty of maturing to do, but the figure in there looks more like a newborn every week.",
-      ro: "Cele mai importante etape de formare s-au încheiat, iar bebelușul începe să ia repede în greutate. Pe măsură ce se adună grăsimea, cutele pielii se netezesc, iar mâinile și picioarele se rotunjesc. Mai are de crescut și de maturizat, dar seamănă tot mai mult cu un nou-născut.",
+      en: "Most of the major development is done, and the baby turns to putting on weight: about 200 grams a week on average, enough to double by the due date. As the fat builds up, the wrinkles smooth away. There is still maturing to do, but the baby looks more like a newborn every week.",
+      ro: "Cele mai importante etape de formare s-au încheiat, iar bebelușul începe să crească repede: ia în medie vreo 200 de grame pe săptămână, așa că până la termen își dublează greutatea. Pe măsură ce se adună grăsimea, pielea se netezește. Organele încă se maturizează, dar el seamănă tot mai mult cu un nou-născut.",
     },
     partner: {
-      en: "She may feel there is no room left, yet the bump has a last spurt to come. If she mentions strong itching with no rash, phone her midwife or doctor: it can signal a liver condition.",
-      ro: "Poate i se pare că nu mai e loc, deși burta va mai crește. Dacă are mâncărimi puternice, fără vreo erupție pe piele, sunați medicul: pot semnala o problemă a ficatului.",
+      en: "She may feel there is no room left, yet the bump has a last spurt to come. If she mentions strong itching with no rash, phone her doctor or midwife now: it can signal a liver condition.",
+      ro: "Poate i se pare că nu mai e loc, deși burta va mai crește. Dacă are mâncărimi puternice, fără vreo erupție pe piele, sunați imediat medicul: pot semnala o problemă a ficatului.",
     },
     partnerFeelings: {
       en: "Advice and birth stories may be arriving from every side, and even kind ones can add to her worry. Ask whether she would like you to change the subject, especially with your relatives.",
@@ -105,34 +105,34 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     },
     dadActionHeading: { en: "Set up where the baby will sleep", ro: "Pregătește locul de somn al bebelușului" },
     dadAction: {
-      en: "Put the cot or basket together in your bedroom, where the baby should sleep for the first six months, always on their back. It needs a firm, flat mattress and no pillow, bumper, toys or loose bedding. If it looks rather bare, you have got it right.",
-      ro: "Montează pătuțul în dormitorul vostru, unde bebelușul ar trebui să doarmă în primele șase luni, întotdeauna pe spate. Îi trebuie o saltea fermă și plată, fără pernă, apărători, jucării sau așternuturi nefixate. Dacă ți se pare cam gol, e exact cum trebuie.",
+      en: "Put up the cot or basket in your bedroom, or measure the space and order one. The baby should sleep there for the first six months, always on their back. It needs a firm, flat mattress and no pillow, bumper, toys or loose bedding. It is meant to look bare.",
+      ro: "Montează pătuțul în dormitorul vostru sau, dacă nu aveți încă unul, măsoară locul și comandă-l. Bebelușul ar trebui să doarmă acolo în primele șase luni, întotdeauna pe spate. Îi trebuie o saltea fermă și plată, fără pernă, apărători laterale, jucării sau așternuturi nefixate. E bine să pară gol.",
     },
     selfCare: false,
     aroundNow: null,
     toastHeading: null,
     toast: null,
-    sources: ["FEEL2", "MAYO3", "NHS-UNWELL", "NHS-WK", "SLEEP"],
+    sources: ["FEEL2", "HADLOCK91", "MAYO3", "NHS-UNWELL", "NHS-WK", "SLEEP"],
   },
   {
     week: 32,
     babyHeading: { en: "Turning head down", ro: "Se întoarce cu capul în jos" },
     baby: {
       en: "Many babies are lying head down by about now, while others turn later. The toenails are visible, and the fine body hair is starting to shed. Movements level off from here, but they should not become fewer. If they slow, stop or change, phone the maternity unit straight away.",
-      ro: "Mulți bebeluși stau deja cu capul în jos, alții se întorc mai târziu. Unghiile de la picioare se văd, iar puful de pe corp începe să cadă. De acum mișcările nu se mai înmulțesc, dar nici nu trebuie să se rărească. Dacă mișcă mai puțin, altfel sau deloc, sunați imediat medicul ori maternitatea.",
+      ro: "Mulți bebeluși stau deja cu capul în jos, alții se întorc mai târziu. Unghiile de la picioare se văd, iar puful de pe corp începe să cadă. De acum mișcările nu se mai îndesesc, dar nici nu trebuie să se rărească. Dacă mișcă mai puțin, altfel sau deloc, sunați imediat medicul ori maternitatea.",
     },
     partner: {
-      en: "Walking is harder work now, and a distance she never used to notice may need a bench halfway. Let her set the speed, and drop her at the door when you can.",
-      ro: "Mersul îi cere mai mult efort, iar la un drum pe care înainte nici nu-l simțea poate are acum nevoie de un popas. Mergi în ritmul ei și, când poți, las-o chiar la intrare.",
+      en: "Walking is harder work now, and a distance she never used to notice may need a bench halfway. Being dropped at the door can decide whether an outing is worth it.",
+      ro: "Mersul îi cere mai mult efort, iar pe un drum pe care înainte nici nu-l simțea poate avea acum nevoie de un popas. Când ieșiți cu mașina, contează mult s-o lași chiar la intrare.",
     },
     partnerFeelings: {
-      en: "Excitement about the birth and fear of it can come in the same breath. The fear is often of something specific, and you will only find out what by asking.",
-      ro: "Gândul la naștere îi poate aduce deodată și nerăbdare, și frică. De multe ori se teme de un lucru anume, pe care îl afli doar dacă o întrebi.",
+      en: "Excitement about the birth and fear of it can come in the same breath. The fear may be of one particular thing, such as the pain, a needle or not being listened to.",
+      ro: "Gândul la naștere îi poate stârni în același timp nerăbdare și frică. Poate se teme de un lucru anume: de durere, de ace sau că nu va fi ascultată.",
     },
     dadActionHeading: { en: "Learn her wishes for the birth", ro: "Află ce își dorește la naștere" },
     dadAction: {
       en: "Ask her to talk you through it: pain relief, who is in the room if the hospital allows company, what matters to her in a caesarean. Note her top three wishes and say them back. On the day, your job is to help her be heard, even if she changes her mind.",
-      ro: "Roag-o să-ți spună ce vrea: cum să-i fie ușurată durerea, cine s-o însoțească dacă spitalul permite, ce contează pentru ea la o cezariană. Notează cele mai importante trei dorințe. În ziua nașterii, rolul tău e s-o ajuți să fie ascultată, chiar și dacă se răzgândește.",
+      ro: "Roag-o să-ți spună ce vrea: ce metode de calmare a durerii preferă, cine s-o însoțească dacă spitalul permite, ce contează pentru ea la o cezariană. Notează cele mai importante trei dorințe. În ziua nașterii, rolul tău e s-o ajuți să fie ascultată, chiar și dacă se răzgândește.",
     },
     selfCare: false,
     aroundNow: null,
@@ -144,12 +144,12 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     week: 33,
     babyHeading: { en: "Reacting to light", ro: "Reacționează la lumină" },
     baby: {
-      en: "The pupils can now narrow and widen in response to light, some weeks before there is much to look at. Bones are hardening all through the body, with one exception. The skull stays soft and flexible, and will still be that way when you first cradle it.",
-      ro: "Pupilele se pot acum micșora și mări în funcție de lumină, deși deocamdată nu prea e nimic de văzut. Oasele se întăresc în tot corpul, cu o singură excepție. Craniul rămâne moale și flexibil, și tot așa va fi când îi vei ține prima dată capul în palmă.",
+      en: "The pupils can now narrow and widen in response to light, some weeks before there is much to look at. The baby’s bones are hardening too. The skull is the exception: while the rest of the skeleton firms up, it stays soft and flexible.",
+      ro: "Pupilele se pot acum micșora și mări în funcție de lumină, deși deocamdată nu prea e nimic de văzut. Și oasele bebelușului se întăresc. Excepție face craniul, care rămâne moale și flexibil în timp ce restul scheletului devine tot mai tare.",
     },
     partner: {
-      en: "Her bump may tighten for 20 or 30 seconds, then let go. These practice contractions, called Braxton Hicks, should not hurt. If tightenings are painful or regular, phone the maternity unit now.",
-      ro: "Burta i se poate întări 20-30 de secunde, apoi se relaxează. Sunt contracțiile Braxton Hicks, care nu ar trebui să doară. Dacă sunt dureroase sau regulate, sunați imediat medicul ori maternitatea.",
+      en: "Her bump may tighten for 20 or 30 seconds, then let go. Painless tightenings like these are called Braxton Hicks. If they hurt, come regularly or leave her unsure, phone the maternity unit now.",
+      ro: "Burta i se poate întări 20-30 de secunde, apoi se relaxează. Aceste contracții nedureroase se numesc Braxton Hicks. Dacă o dor, apar regulat sau nu știe ce să creadă despre ele, sunați imediat medicul ori maternitatea.",
     },
     partnerFeelings: {
       en: "“Is the baby all right?” may be on her mind more often. If she says something feels wrong, don’t try to talk her out of it. That feeling is reason enough to phone.",
@@ -157,8 +157,8 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     },
     dadActionHeading: { en: "Pack the hospital bag together", ro: "Faceți împreună bagajul de maternitate" },
     dadAction: {
-      en: "She chooses, you pack, because you may be the one asked to find the lip balm in a hurry. Work from the hospital’s own list, keep her documents on top, and add food, a charger and a clean T-shirt for yourself. Leave it by the door.",
-      ro: "Ea alege, tu împachetezi, fiindcă s-ar putea să fii cel care caută ceva în grabă. Ia-te după lista maternității, pune deasupra actele și dosarul cu analize și adaugă pentru tine o gustare, un încărcător și un tricou curat. Lasă bagajul lângă ușă.",
+      en: "She chooses and you pack the bag, because you may be the one who has to find things in a hurry. Work from the hospital’s own list, keep her documents and notes on top, and add food, a charger and a clean T-shirt for yourself. Leave it by the door.",
+      ro: "Ea alege, tu împachetezi, fiindcă s-ar putea să trebuiască să găsești ceva în grabă. Ia-te după lista maternității, pune deasupra actele și dosarul cu analize și adaugă pentru tine o gustare, un încărcător și un tricou curat. Lasă bagajul lângă ușă.",
     },
     selfCare: false,
     aroundNow: null,
@@ -170,21 +170,21 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     week: 34,
     babyHeading: { en: "Curled up, knees to chest", ro: "Ghemuit, cu genunchii la piept" },
     baby: {
-      en: "The baby now lies curled up with knees drawn to the chest, a pose you may well recognise in the first days at home. The fingernails have reached the fingertips. Some time from here the head may move down into her pelvis, although that can happen weeks before the birth.",
-      ro: "Bebelușul stă acum ghemuit, cu genunchii strânși la piept, o poziție pe care probabil o vei recunoaște în primele zile acasă. Unghiile i-au ajuns la vârful degetelor. De acum, capul poate coborî în bazin, deși de la asta până la naștere pot trece săptămâni.",
+      en: "The baby now lies curled up, knees drawn to the chest, and the fingernails have grown all the way to the fingertips. Some time from here the head may move down into her pelvis. People call this “dropping”, and it can happen weeks before the birth.",
+      ro: "Bebelușul stă acum ghemuit, cu genunchii strânși la piept, iar unghiile i-au crescut până în vârful degetelor. De acum, capul poate coborî în bazin. Lumea spune atunci că „s-a lăsat burta”, dar până la naștere pot să mai treacă săptămâni.",
     },
     partner: {
-      en: "If the baby moves lower, she may find that some discomforts ease and she has a little more room. It is no clue to the date, whatever the neighbours say.",
-      ro: "Dacă bebelușul coboară, unele neplăceri se pot domoli și ea poate simți că are ceva mai mult loc. Asta nu vă spune când va naște, orice ar zice vecinele.",
+      en: "If the baby does move lower, some of her discomforts may ease. The people who study her bump and announce a date are guessing, and she may have heard several guesses today.",
+      ro: "Dacă bebelușul coboară, ea poate scăpa de o parte din disconfort. Cei care se uită la burta ei și anunță când va naște doar își dau cu părerea, iar ea s-ar putea să audă mai multe pronosticuri pe zi.",
     },
     partnerFeelings: {
-      en: "Getting the home ready may suddenly feel urgent to her. An unfixed shelf can come to stand for everything that is still unsettled, so it may matter more than it seems to.",
-      ro: "Poate ține neapărat să fie casa pregătită. Un raft nemontat ajunge ușor să însemne tot ce a rămas nerezolvat, așa că s-ar putea să conteze mai mult decât pare.",
+      en: "Getting the home ready may suddenly feel urgent to her. One shelf still waiting to go up can come to stand for everything that is unsettled.",
+      ro: "Poate simte deodată că trebuie pregătită casa, și încă repede. Un singur raft nemontat poate ajunge să însemne pentru ea tot ce a rămas nerezolvat.",
     },
     dadActionHeading: { en: "Practise fitting the car seat", ro: "Exersează montarea scoicii auto" },
     dadAction: {
-      en: "Fit it with the manual open, then again without, and try the harness on a soft toy. The hospital car park is a poor place to learn. If you will be coming home by taxi or in a friend’s car, practise with the seat-belt fitting.",
-      ro: "Monteaz-o o dată cu instrucțiunile în față, apoi fără ele, și încearcă hamurile pe o jucărie de pluș. Parcarea maternității nu e un loc bun de învățat. Dacă vă întoarceți cu taxiul sau cu mașina unui prieten, exersează prinderea cu centura.",
+      en: "Fit the seat with the manual open, then again without, and try the harness on a soft toy. The hospital car park is a poor place to learn. If you will be coming home by taxi or in a friend’s car, practise with the seat-belt fitting.",
+      ro: "Montează scoica o dată cu instrucțiunile în față, apoi fără ele, și încearcă hamurile pe o jucărie de pluș. Parcarea maternității nu e un loc bun de învățat. Dacă vă întoarceți cu taxiul sau cu mașina unui prieten, exersează prinderea cu centura.",
     },
     selfCare: false,
     aroundNow: {
@@ -199,21 +199,21 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     week: 35,
     babyHeading: { en: "Storing up warmth", ro: "Își face rezerve de căldură" },
     baby: {
-      en: "These weeks are largely about fat. It is rounding out the arms and legs, and it has a purpose: after months at the steady temperature of her body, the baby will need it to keep warm in an ordinary room. The soft knees and elbows that relatives will admire are being made now.",
-      ro: "În săptămânile acestea, bebelușul adună mai ales grăsime. Aceasta îi rotunjește mâinile și picioarele și are un rost precis: după luni petrecute la căldura constantă din burtă, îl va ajuta să-și păstreze temperatura într-o cameră obișnuită. Acum se fac genunchii dolofani pe care îi vor admira rudele.",
+      en: "These weeks are largely about fat. It is rounding out the arms and legs, and it has a job to do. So far her body has provided the heating; after the birth, this layer will help the baby keep warm.",
+      ro: "În săptămânile acestea, bebelușul adună mai ales grăsime, care îi rotunjește brațele și picioarele și are un rost precis. Până acum i-a ținut de cald corpul mamei; după naștere, stratul acesta îl va ajuta să-și păstreze căldura.",
     },
     partner: {
-      en: "Her breasts may leak a little colostrum, the first milk, which is rich in antibodies. It can take her by surprise, and she may prefer you to be matter-of-fact about it.",
-      ro: "Din sâni îi pot curge câteva picături de colostru, primul lapte, bogat în anticorpi. O poate lua prin surprindere și probabil preferă să tratezi lucrul acesta cu naturalețe.",
+      en: "Her breasts may leak a little colostrum, the first milk, which is rich in antibodies. It can take her by surprise, and in company it can be embarrassing.",
+      ro: "Din sâni îi pot curge câteva picături de colostru, primul lapte, bogat în anticorpi. O poate lua prin surprindere și, dacă se întâmplă în public, o poate stânjeni.",
     },
     partnerFeelings: {
       en: "Her thoughts may be moving past the birth to feeding, and to how she will cope. She may already feel judged. It helps to know you will back her however the baby is fed.",
-      ro: "Poate se gândește deja la ce urmează după naștere: alăptarea, nopțile, cum o să facă față. Uneori se simte judecată dinainte. O ajută să știe că ești de partea ei, oricum va fi hrănit copilul.",
+      ro: "Poate se gândește deja la ce urmează după naștere: alăptarea, nopțile, cum o să facă față. Uneori se simte judecată dinainte. O ajută să știe că ești de partea ei, indiferent cum va fi hrănit copilul.",
     },
     dadActionHeading: { en: "Name your own warning signs", ro: "Recunoaște-ți propriile semne de alarmă" },
     dadAction: {
-      en: "About one father in ten has depression during the pregnancy or the first year. Tell her or a friend how you act when you are struggling, whether you go quiet, snap or hide in work. Agree that if they see it, they say so and you see your doctor.",
-      ro: "Cam un tată din zece trece prin depresie în timpul sarcinii sau în primul an. Spune-i ei sau unui prieten cum te porți când nu ți-e bine: taci, te enervezi, te îngropi în muncă. Înțelegeți-vă ca, dacă observă asta, să-ți spună, iar tu să mergi la medic.",
+      en: "About one father in ten has depression during the pregnancy or the first year. Tell her what you are like when you are struggling, whether you go quiet, snap or hide in work. Agree that if she sees it, she says so and you see your doctor.",
+      ro: "Cam un tată din zece trece prin depresie în timpul sarcinii sau în primul an după naștere. Spune-i partenerei cum te porți când nu ți-e bine: poate taci, te enervezi sau te îngropi în muncă. Stabiliți ca, dacă observă asta, să-ți spună, iar tu să mergi la medic.",
     },
     selfCare: true,
     aroundNow: {
@@ -229,46 +229,46 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     babyHeading: { en: "Lungs nearly ready", ro: "Plămânii sunt aproape gata" },
     baby: {
       en: "The lungs, which began to form back in week 7, are probably now able to work on their own. Even so, a birth this week would still count as preterm, because term begins at 37 weeks. If there is any sign of labour before then, phone the maternity unit straight away.",
-      ro: "Plămânii, care au început să se formeze încă din săptămâna 7, sunt acum probabil în stare să funcționeze singuri. Totuși, o naștere în săptămâna aceasta ar fi încă prematură, fiindcă termenul începe la 37 de săptămâni. La orice semn de travaliu până atunci, sunați imediat medicul ori maternitatea.",
+      ro: "Plămânii, care au început să se formeze încă din săptămâna 7, sunt acum probabil în stare să funcționeze singuri. Totuși, o naștere în săptămâna asta ar fi încă prematură, fiindcă sarcina e la termen abia de la 37 de săptămâni. La orice semn de travaliu până atunci, sunați imediat medicul ori maternitatea.",
     },
     partner: {
-      en: "Getting off the sofa, out of the car or into her socks may all take real effort now. Ask which part of the day is hardest; it may not be the one you would guess.",
-      ro: "Să se ridice de pe canapea, să coboare din mașină sau să-și pună șosetele poate fi acum un adevărat efort. Întreab-o ce parte a zilei e cea mai grea; răspunsul te poate surprinde.",
+      en: "Ordinary things, such as getting off the sofa or putting on socks, may have become awkward with the bump in the way. The part of the day she finds hardest may not be the one you would guess.",
+      ro: "Lucruri banale, cum ar fi să se ridice de pe canapea sau să-și pună șosetele, îi pot da de furcă din cauza burții. Partea cea mai grea a zilei s-ar putea să nu fie cea la care te-ai gândi tu.",
     },
     partnerFeelings: {
       en: "She may be tired of being pregnant and want every loose end tied. “It’s done” is probably more soothing to hear this week than “there’s plenty of time”.",
       ro: "Poate s-a săturat de sarcină și vrea să știe totul pus la punct. Acum, un „s-a rezolvat” o liniștește probabil mai mult decât un „mai e timp”.",
     },
-    dadActionHeading: { en: "Put six dinners in the freezer", ro: "Umple congelatorul cu mâncare gătită" },
+    dadActionHeading: { en: "Put six dinners in the freezer", ro: "Gătește șase mese pentru congelator" },
     dadAction: {
-      en: "Give one afternoon to two big pots of something she likes, and freeze it in dated portions. Favour food that can be eaten with one hand. On some evening in the first fortnight, when neither of you has thought about dinner, it will already be made.",
-      ro: "Rezervă o după-amiază, gătește două oale mari cu ceva ce-i place și congelează totul în porții, cu data scrisă pe ele. Alege mâncăruri care se pot mânca folosind o singură mână. Într-o seară de după naștere, când nimeni nu s-a gândit la cină, o veți avea gata.",
+      en: "Give one afternoon to two big pots of something she likes, and freeze it as six dinners, each with a name and date on the lid. Favour food that can be eaten with one hand, because the other will be holding a baby.",
+      ro: "Rezervă-ți o după-amiază, gătește două oale mari cu ceva ce-i place și congelează totul în șase caserole, cu felul și data scrise pe capac. Alege ceva ușor de mâncat cu o singură mână, fiindcă în cealaltă veți ține copilul.",
     },
     selfCare: false,
     aroundNow: {
-      en: "The baby’s position is usually checked about now. If it is breech, meaning bottom or feet first, her doctor or midwife will go through the options, which may include trying to turn the baby.",
-      ro: "La controlul de acum se verifică de obicei poziția bebelușului. Dacă stă cu șezutul sau cu picioarele în jos, medicul ei îi va explica opțiunile, printre care poate fi și o încercare de a-l întoarce.",
+      en: "There is often a check-up this week. If the baby is breech, lying bottom down, her doctor or midwife will go through the options, which may include trying to turn the baby by hand.",
+      ro: "În perioada aceasta are loc adesea un control. Dacă bebelușul stă cu șezutul în jos (prezentație pelviană), medicul ei îi va explica opțiunile, printre care poate fi și încercarea de a-l întoarce prin manevre externe.",
     },
     toastHeading: null,
     toast: null,
-    sources: ["ACOG-TERM", "LAB-KING", "NHS-DORSET", "NHS-WK"],
+    sources: ["ACOG-TERM", "EMBRYO", "LAB-KING", "NHS-DORSET", "NHS-WK"],
   },
   {
     week: 37,
-    babyHeading: { en: "The start of term", ro: "De acum, la termen" },
+    babyHeading: { en: "No longer preterm", ro: "De acum, la termen" },
     baby: {
-      en: "From this week, a birth is no longer counted as preterm. Some doctors call it “early term”, and there may well be a few more weeks to go. About 95 in 100 babies are now head down, and the head may settle deep into her pelvis, which you will hear described as “engaged”.",
-      ro: "Începând de săptămâna aceasta, nașterea nu mai e socotită prematură, deși pot să mai treacă bine câteva săptămâni până atunci. Aproximativ 95 din 100 de bebeluși stau deja cu capul în jos. Capul poate coborî adânc în bazin, iar atunci vei auzi că „s-a angajat”.",
+      en: "From this week a birth counts as term, though there may well be a few more weeks to go. About 95 in 100 babies are now head down. The head may settle into her pelvis, and you will then hear it described as “engaged”.",
+      ro: "Din săptămâna asta, nașterea e socotită la termen, deși până la ea mai pot trece câteva săptămâni. Aproximativ 95 din 100 de bebeluși stau deja cu capul în jos. Capul se poate fixa în bazin, iar atunci medicul va spune că e „angajat”.",
     },
     partner: {
-      en: "Her bump may sit lower, and she may have more discharge. Waters can break as a trickle as well as a gush, so any leaking fluid, or any bleeding, means phoning the maternity unit now.",
+      en: "Her bump may sit lower, and she may have more discharge. Waters can break as a trickle as well as a gush. For any leaking fluid or any bleeding, phone the maternity unit now.",
       ro: "Burta poate coborî, iar secrețiile pot fi mai abundente. Apa nu se rupe întotdeauna dintr-odată, uneori doar se prelinge. La orice pierdere de lichid sau sângerare, sunați imediat medicul ori maternitatea.",
     },
     partnerFeelings: {
       en: "Strangers may be informing her that it will be any day now. It could be weeks, and living on standby is tiring. She may like having something else to look forward to.",
-      ro: "Până și necunoscuții o anunță că naște dintr-o zi în alta. Pot fi însă săptămâni, iar așteptarea în alertă obosește. Un plan mic și plăcut pentru zilele acestea i-ar mai muta gândul.",
+      ro: "Până și necunoscuții o pot anunța că naște de pe o zi pe alta. Mai pot trece însă săptămâni, iar statul în alertă obosește. Un plan mic și plăcut pentru zilele astea i-ar mai abate gândurile.",
     },
-    dadActionHeading: { en: "Line up your back-up person", ro: "Găsește un om de rezervă" },
+    dadActionHeading: { en: "Line up your back-up person", ro: "Găsește pe cineva care să-ți țină locul" },
     dadAction: {
       en: "Ask one person she trusts to keep their phone on at night from now on. Give them a key and tell them exactly what you might need: a lift if you are far away, or care for a child or a pet. Make sure she has their number too.",
       ro: "Roagă un om în care ea are încredere să-și țină de acum telefonul deschis și noaptea. Dă-i o cheie și spune-i exact ce i-ai putea cere: s-o ducă la maternitate dacă ești departe, să stea cu un copil sau să hrănească pisica. Numărul lui să fie și în telefonul ei.",
@@ -276,7 +276,7 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     selfCare: false,
     aroundNow: {
       en: "Check-ups come closer together now, weekly in some places. Her own clinic sets the rhythm, and no worry needs to wait for the next one.",
-      ro: "Controalele sunt acum mai dese, în unele locuri săptămânale. Ritmul îl stabilește medicul ei, iar nicio îngrijorare nu trebuie să aștepte până la următoarea programare.",
+      ro: "Controalele sunt acum mai dese, în unele locuri săptămânale. Ritmul îl stabilește medicul ei, dar dacă vă îngrijorează ceva, nu așteptați următoarea programare.",
     },
     toastHeading: { en: "To thirty-seven weeks", ro: "Pentru treizeci și șapte de săptămâni" },
     toast: {
@@ -287,32 +287,33 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
   },
   {
     week: 38,
-    babyHeading: { en: "A firm grip", ro: "Strânge bine din pumn" },
+    babyHeading: { en: "A firm grip", ro: "Strânge tare pumnul" },
     baby: {
-      en: "The baby’s grasp is firm now, the same one that may close around your finger on the first day. The fine hair that has covered the body since about week 15 has mostly gone, though you might still find a little of it after the birth. However tight the space, movements should keep their usual pattern; any change means phone now.",
-      ro: "Bebelușul strânge acum cu putere, la fel cum te-ar putea prinde de deget în prima zi. Puful care i-a acoperit corpul cam din săptămâna 15 a dispărut aproape cu totul, deși s-ar putea să mai găsești câteva urme după naștere. Oricât de strâmt i-ar fi, trebuie să miște ca de obicei; la orice schimbare, sunați imediat.",
+      en: "The baby has a firm grasp now; you may get to test it with a finger before long. The fine hair that has covered the body since about week 15 has mostly gone. However tight the space, the movements should keep their usual pattern. If they change, phone the maternity unit now.",
+      ro: "Bebelușul strânge acum cu putere; poate te vei convinge curând, când îi vei întinde un deget. Puful care i-a acoperit corpul cam din săptămâna 15 a dispărut aproape cu totul. Oricât de puțin loc ar avea, trebuie să miște ca de obicei. La orice schimbare, sunați imediat medicul ori maternitatea.",
     },
     partner: {
-      en: "Ask how the night went before you assume she slept. By now there may be no position that stays comfortable for long, and one errand can be enough for a day.",
-      ro: "Întreab-o cum a fost noaptea, nu presupune că a dormit. Poate nu mai există nicio poziție comodă pentru mult timp, iar un singur drum îi poate ajunge pentru toată ziua.",
+      en: "Sleep can be hard to come by in the last trimester, and you may have slept through her whole bad night. Tiredness that overwhelms her is a warning sign: phone her doctor or midwife now.",
+      ro: "În ultimul trimestru poate dormi prost, iar tu s-ar putea să nici nu știi ce noapte a avut. O oboseală copleșitoare e însă un semn de alarmă: sunați imediat medicul.",
     },
     partnerFeelings: {
       en: "She may long for it to start and dread it starting, by turns. Knowing where you are, and that you will pick up, can take one worry off the list.",
-      ro: "Ba abia așteaptă să înceapă, ba i-ar veni să mai amâne. Dacă știe unde ești și că răspunzi la telefon, are o grijă mai puțin.",
+      ro: "Poate că într-o clipă abia așteaptă să nască, iar în următoarea ar mai amâna. Dacă știe unde ești și că răspunzi la telefon, are o grijă mai puțin.",
     },
     dadActionHeading: { en: "Put “when to phone” on the fridge", ro: "Pune pe frigider lista „când sunăm”" },
     dadAction: {
-      en: "Write one sheet with her unit’s number and its own advice on contractions. Underneath, put “phone at once”: waters break, any bleeding, baby moving less or differently, constant severe pain, fever, or either of you is worried. At three in the morning, reading beats remembering.",
-      ro: "Scrie pe o foaie numărul maternității și ce v-a spus medicul despre contracții. Dedesubt, „sunăm imediat”: se rupe apa, orice sângerare, bebelușul mișcă mai puțin sau altfel, durere puternică și continuă, febră sau orice îngrijorare. La trei dimineața e mai ușor să citești decât să-ți amintești.",
+      en: "Write one sheet with her unit’s number and its advice on contractions. Add “Phone at once: waters break, any bleeding, baby moving less or differently, constant severe pain, fever, any worry.” Finish with “Ambulance: heavy bleeding, a fit, passing out, cord seen or felt, she is pushing.” The app’s warning signs have the rest.",
+      ro: "Scrie pe o foaie numărul maternității și indicațiile medicului despre contracții. Adaugă: „Sunăm imediat: se rupe apa, orice sângerare, bebelușul mișcă mai puțin sau altfel, durere puternică și continuă, febră, orice îngrijorare.” Apoi: „Chemăm ambulanța: sângerare abundentă, convulsii, leșin, cordonul se vede sau se simte, ea împinge.” Restul semnelor de alarmă sunt în aplicație.",
     },
     selfCare: false,
     aroundNow: {
-      en: "At a visit about now, her midwife or doctor may talk through what happens if she passes the due date. Hearing the options early gives her time to think.",
+      en: "At a visit about now, her doctor or midwife may talk through what happens if she passes the due date. Hearing the options early gives her time to think.",
       ro: "La controlul din perioada aceasta, medicul îi poate explica ce urmează dacă depășește termenul. Aflând opțiunile din timp, are răgaz să se gândească la ele.",
     },
     toastHeading: null,
     toast: null,
     sources: [
+      "CDC-HEAR",
       "DEV3",
       "FEEL",
       "LAB-BHR",
@@ -330,12 +331,12 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     week: 39,
     babyHeading: { en: "Borrowed defences", ro: "Primește anticorpi de la mamă" },
     baby: {
-      en: "By every definition, this is now full term. The baby’s skin has grown a tougher outer layer, ready for air, clothes and being handled. Your partner’s antibodies are still crossing the placenta, so the baby will start life with some of her defences on loan. Even these last days are being put to use.",
-      ro: "După orice definiție, sarcina e acum la termen. Pielea bebelușului are un strat exterior mai rezistent, pregătit pentru aer, haine și atingeri. Anticorpii mamei trec în continuare prin placentă, așa că el va porni în viață cu o parte din apărarea ei. Nici aceste ultime zile nu trec degeaba.",
+      en: "By every definition, this is now full term. The baby’s skin has grown a tougher outer layer. Antibodies are still crossing the placenta from her blood, so your child will start life with some of her defences on loan.",
+      ro: "După orice definiție, sarcina e acum la termen. Pielea bebelușului a căpătat un strat exterior mai rezistent. Anticorpii mamei trec în continuare prin placentă, așa că, la început, copilul se va apăra și cu ce a împrumutat de la ea.",
     },
     partner: {
-      en: "A plug of mucus, called a show, may come away from the cervix. Labour can follow soon or be up to two weeks off. Bleeding is different: for that, or if you are unsure, phone now.",
-      ro: "Poate elimina dopul gelatinos care închide colul uterin. Travaliul poate începe curând sau abia peste două săptămâni. Sângerarea e altceva: dacă apare sau dacă nu sunteți siguri, sunați imediat medicul.",
+      en: "A plug of mucus, called a show, may come away. Labour can follow soon or still be up to two weeks off. If there is any bleeding, or you are not sure what it is, phone the maternity unit now.",
+      ro: "E posibil să elimine dopul gelatinos. Travaliul poate începe curând după aceea sau abia peste două săptămâni. Dacă apare orice sângerare sau nu sunteți siguri despre ce e vorba, sunați imediat medicul ori maternitatea.",
     },
     partnerFeelings: {
       en: "Every twinge may have her attention, and she can probably feel you watching too. Agree that she will tell you when there is news, so that she can sigh in peace.",
@@ -344,7 +345,7 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     dadActionHeading: { en: "Learn the back rub she likes", ro: "Învață masajul care îi place" },
     dadAction: {
       en: "Spend ten minutes one evening on her lower back and shoulders, while she sits or lies on her side and gives directions. Learn where, how firmly, and how she says stop. It is one of a partner’s real jobs in labour, and welcome however the baby is born.",
-      ro: "Într-o seară, masează-i zece minute mijlocul și umerii, în timp ce ea stă așezată sau pe o parte și te îndrumă. Învață unde, cât de apăsat și când să te oprești. În travaliu e un ajutor adevărat și prinde bine oricum ar naște.",
+      ro: "Într-o seară, masează-i zece minute mijlocul și umerii, în timp ce ea stă așezată sau pe o parte și te îndrumă. Învață unde, cât de apăsat și când să te oprești. În travaliu e unul dintre lucrurile cu care chiar poți ajuta și prinde bine indiferent cum va naște.",
     },
     selfCare: false,
     aroundNow: {
@@ -360,15 +361,15 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     babyHeading: { en: "The date is an estimate", ro: "Termenul e doar o estimare" },
     baby: {
       en: "Only four or five babies in a hundred arrive on their due date, so the day may pass like any other. Space is tight, but the baby should still move in the usual pattern, right through labour. Babies do not go quiet before birth: if movements lessen or change, phone the maternity unit now.",
-      ro: "Doar patru sau cinci copii dintr-o sută se nasc exact la data calculată, așa că ziua poate trece ca oricare alta. Deși are loc puțin, bebelușul trebuie să miște ca de obicei, inclusiv în travaliu. Nu se „liniștește” înainte de naștere: dacă mișcă mai puțin sau altfel, sunați imediat medicul ori maternitatea.",
+      ro: "Doar patru sau cinci copii dintr-o sută se nasc exact la data calculată, așa că ziua poate trece ca oricare alta. Deși nu prea mai are loc, bebelușul trebuie să miște ca de obicei, inclusiv în travaliu. Nu se „liniștește” înainte de naștere: dacă mișcă mai puțin sau altfel, sunați imediat medicul ori maternitatea.",
     },
     partner: {
       en: "Early labour can start, stop and start again over hours or days, which is tiring. If she thinks it has begun, phone her unit and let them tell you when to come in.",
-      ro: "La început, contracțiile pot porni, se pot opri și pot reveni, ore sau chiar zile la rând, iar asta obosește. Dacă ea crede că a început travaliul, sunați medicul și aflați când să plecați.",
+      ro: "La începutul travaliului, contracțiile pot apărea, dispărea și reveni ore sau chiar zile la rând, iar asta obosește. Dacă ea crede că a început, sunați medicul ori maternitatea și întrebați când să porniți la drum.",
     },
     partnerFeelings: {
       en: "She has had this date in her head for months, and watching it arrive can be deflating. Each “any news?” is kindly meant, and may feel like being chased for something late.",
-      ro: "Are data aceasta în minte de luni întregi și poate fi dezamăgită dacă nu se întâmplă nimic. Fiecare „n-ai născut încă?” e spus cu drag, dar poate suna a reproș.",
+      ro: "Are data asta în minte de luni întregi și poate fi dezamăgită dacă nu se întâmplă nimic. Fiecare „n-ai născut încă?” e spus cu drag, dar poate suna a reproș.",
     },
     dadActionHeading: { en: "Take over the “any news?” messages", ro: "Răspunde tu la „ați născut?”" },
     dadAction: {
@@ -378,12 +379,12 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     selfCare: false,
     aroundNow: {
       en: "She may have a check-up this week. Her doctor or midwife will say how they would like to follow her from here, and when to come back if labour has not started.",
-      ro: "Poate avea un control săptămâna aceasta. Medicul ei îi va spune cum o urmărește de acum înainte și când să revină dacă travaliul nu începe.",
+      ro: "Poate avea un control săptămâna asta. Medicul ei îi va spune cum o urmărește de acum înainte și când să revină dacă travaliul nu începe.",
     },
     toastHeading: { en: "To the date on the calendar", ro: "Pentru ziua din calendar" },
     toast: {
       en: "To the date we have been telling everyone for months, and to the one person who was never informed. To you, for forty weeks I will never be able to repay. Whenever it happens, you have me.",
-      ro: "Pentru data pe care o spunem tuturor de luni întregi și pentru singurul care n-a fost anunțat. Pentru tine și pentru patruzeci de săptămâni pe care n-am cum să ți le răsplătesc. Oricând va fi, te poți baza pe mine.",
+      ro: "Pentru data pe care o spunem tuturor de luni întregi și pentru singura persoană care n-a aflat-o. Pentru tine și pentru patruzeci de săptămâni pe care n-am cum să ți le răsplătesc. Oricând ar fi să fie, te poți baza pe mine.",
     },
     sources: ["DUE", "LAB-KING", "LAB-SOM", "NHS-PLAN", "NHS-WK", "TOMMYS-MOVE"],
   },
@@ -391,55 +392,55 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     week: 41,
     babyHeading: { en: "Past the date", ro: "Termenul a trecut" },
     baby: {
-      en: "Doctors call this week “late term”. The creamy coating that protected the skin has largely gone, so a baby born now may look dry and peel a little at first. Movements should be just as they have been. If they slow, stop or change, phone the maternity unit at once, day or night.",
-      ro: "Bebelușul se lasă așteptat. Stratul cremos care îl acoperea a dispărut în mare parte, așa că la naștere pielea lui poate fi uscată și se poate coji puțin. Mișcările trebuie să rămână aceleași. Dacă se răresc, se opresc sau se schimbă, sunați imediat medicul ori maternitatea, zi sau noapte.",
+      en: "A baby born this week typically weighs 3 to 4 kilograms. The protective coating has gone, so the skin may look dry and peel at first. Movements should be just as they have been. If they slow, stop or change, phone the maternity unit at once, day or night.",
+      ro: "Un copil născut acum are de obicei 3-4 kilograme. Stratul protector a dispărut, așa că la început pielea lui poate fi uscată și se poate coji. Mișcările trebuie să rămână aceleași. Dacă se răresc, se opresc sau se schimbă, sunați imediat medicul ori maternitatea, zi sau noapte.",
     },
     partner: {
-      en: "Going past the due date is not unusual, though that may be little comfort to her back. She has probably heard every home trick for starting labour; leave those to one side and ask her clinic.",
-      ro: "Depășirea termenului nu e ceva neobișnuit, chiar dacă asta n-o consolează prea mult. Probabil a auzit deja toate leacurile care ar grăbi nașterea; lăsați-le deoparte și întrebați medicul.",
+      en: "Going past the due date is not unusual, though that may be little comfort to her back. She has probably been offered every home remedy for starting labour. That is a question for her clinic, before she tries any.",
+      ro: "Depășirea termenului nu e ceva neobișnuit, chiar dacă asta n-o consolează prea mult. Probabil i s-au recomandat deja toate leacurile care ar grăbi nașterea. Întrebați medicul înainte să încerce vreunul.",
     },
     partnerFeelings: {
       en: "She may be frustrated, and facing decisions about induction that she had hoped not to make. None of this is her doing, and it may help to hear that from you.",
-      ro: "Poate e frustrată și are de luat, în privința nașterii provocate, hotărâri la care spera să nu ajungă. Nu a greșit cu nimic, și ar putea s-o ajute să audă asta de la tine.",
+      ro: "Poate e frustrată și are de luat, în privința nașterii provocate, hotărâri la care spera să nu ajungă. Nu a greșit cu nimic și ar putea s-o ajute să audă asta de la tine.",
     },
     dadActionHeading: { en: "Take an hour off the waiting", ro: "Ia-ți o oră de pauză" },
     dadAction: {
-      en: "You have been on alert for weeks too. Agree an hour with her, stay close to home with your phone on loud, and spend it on whatever settles you: a walk, a nap, a proper lunch. The next few days may be long, and you will want something in reserve.",
-      ro: "Și tu stai în alertă de săptămâni întregi. Stabilește cu ea o oră, rămâi aproape de casă, cu soneria pornită, și fă ceva care te liniștește: o plimbare, un pui de somn, un prânz ca lumea. Zilele următoare pot fi lungi și vei avea nevoie de puteri.",
+      en: "You have been on alert for weeks too. Agree an hour with her, stay close to home with your phone on loud, and spend it on whatever settles you: a walk, a nap, a proper lunch. The next few days may be long.",
+      ro: "Și tu stai în alertă de săptămâni întregi. Stabilește cu ea o oră, rămâi aproape de casă, cu telefonul pe sonor, și fă ceva care te liniștește: o plimbare, un pui de somn, un prânz ca lumea. Zilele următoare pot fi lungi.",
     },
     selfCare: true,
     aroundNow: {
-      en: "Her doctor or midwife will usually discuss induction or extra monitoring now, and may offer a membrane sweep to encourage labour. She can ask about benefits and risks, and the choice is hers.",
+      en: "Her doctor or midwife will usually discuss induction or extra monitoring now, and in some countries will offer a membrane sweep. She can ask about the benefits and risks of each, and the choice is hers.",
       ro: "Medicul ei va discuta de obicei acum despre inducerea travaliului sau despre o supraveghere mai atentă; în unele țări se propune și decolarea membranelor. Ea poate întreba care sunt avantajele și riscurile fiecărei variante, iar hotărârea îi aparține.",
     },
     toastHeading: null,
     toast: null,
-    sources: ["ACOG-TERM", "LAB-KING", "NHS-41", "NHS-42", "NHS-WK", "NICE-IOL", "TOMMYS-MOVE"],
+    sources: ["LAB-KING", "NHS-41", "NHS-42", "NHS-WK", "NICE-IOL", "TOMMYS-MOVE"],
   },
   {
     week: 42,
     babyHeading: { en: "Time to watch closely", ro: "Sub supraveghere atentă" },
     baby: {
-      en: "From 42 weeks, a pregnancy is called post-term. Most babies remain healthy, but the risk of stillbirth is higher past this point, which is why her team will want to act or to check closely. Stay in close touch with them. Any change in the baby’s movements means phoning immediately, whatever the hour.",
-      ro: "De la 42 de săptămâni, medicii vorbesc de sarcină prelungită. Cei mai mulți bebeluși rămân sănătoși, dar riscul ca un copil să se nască fără viață crește, de aceea echipa medicală va dori să intervină sau să-l urmărească îndeaproape. Țineți legătura cu medicii. La orice schimbare a mișcărilor, sunați imediat, indiferent de oră.",
+      en: "From 42 weeks, a pregnancy is called post-term. Most babies remain healthy, but the risk of stillbirth is higher past this point, which is why her team will want to act or to check closely. Stay in close touch with them. If the baby’s movements change at all, phone immediately, whatever the hour.",
+      ro: "De la 42 de săptămâni, medicii vorbesc despre o sarcină prelungită. Cei mai mulți bebeluși rămân sănătoși, dar riscul ca un copil să se nască fără viață crește. De aceea, echipa medicală va dori să intervină sau să-l urmărească îndeaproape. Țineți legătura cu medicii. La orice schimbare a mișcărilor, sunați imediat, indiferent de oră.",
     },
     partner: {
       en: "Most labours have started by now, and she may be worn out. If her waters break, she bleeds, has constant pain or feels unwell, phone the maternity unit without waiting for the next check.",
-      ro: "În cele mai multe sarcini travaliul a început deja, iar ea poate fi epuizată. Dacă i se rupe apa, sângerează, are o durere continuă sau se simte rău, sunați imediat maternitatea, fără să așteptați controlul.",
+      ro: "Cele mai multe femei au intrat deja în travaliu până acum, iar ea poate fi epuizată. Dacă i se rupe apa, sângerează, are o durere continuă sau se simte rău, sunați imediat medicul ori maternitatea, fără să așteptați controlul.",
     },
     partnerFeelings: {
-      en: "By now she may be weary, worried and surrounded by other people’s opinions. It can help to have one person who listens to her and to her team, and stays steady.",
-      ro: "Poate fi sătulă, îngrijorată și asaltată de părerile tuturor. O ajută să aibă alături un om care s-o asculte, să asculte și ce spun medicii și să-și păstreze cumpătul.",
+      en: "By now she may be worried, and surrounded by other people’s opinions about what she should do. She may need some quiet, and you beside her, to take in what her team advises.",
+      ro: "Poate fi îngrijorată și asaltată de părerile tuturor despre ce ar trebui să facă. S-ar putea să aibă nevoie de liniște și de tine alături, ca să cântărească ce îi recomandă medicii.",
     },
     dadActionHeading: { en: "Get the plan in writing today", ro: "Notează chiar azi planul medicului" },
     dadAction: {
       en: "Go with her to the clinic, or join the call, and write down the answers: what they recommend and why, when the next check or induction is, and who to ring overnight. If nothing is booked, phone them together now.",
-      ro: "Mergi cu ea la control sau stai lângă ea când sună și notează răspunsurile: ce recomandă medicul și de ce, când e următoarea verificare sau inducerea și pe cine sunați noaptea. Dacă nu aveți nimic programat, sunați împreună chiar acum.",
+      ro: "Mergi cu ea la control sau stai lângă ea când sună și notează răspunsurile: ce recomandă medicul și de ce, când e următorul control sau inducerea travaliului și pe cine sunați noaptea. Dacă nu aveți nimic programat, sunați împreună chiar acum.",
     },
     selfCare: false,
     aroundNow: {
-      en: "Induction is normally offered by now. If she prefers to wait, her clinic will offer closer monitoring of the baby. Her own doctor or midwife is the one to guide this decision.",
-      ro: "În această etapă se propune de regulă inducerea travaliului. Dacă ea preferă să aștepte, bebelușul va fi monitorizat mai des. Hotărârea se ia împreună cu medicul ei, care îi cunoaște situația.",
+      en: "Induction is normally offered by now. If she prefers to wait, she should be offered closer monitoring of the baby. The decision is hers, made with her own doctor or midwife.",
+      ro: "În această etapă se propune de regulă inducerea travaliului. Dacă ea preferă să aștepte, ar trebui să i se propună o monitorizare mai atentă a bebelușului. Hotărârea îi aparține și o ia după ce se sfătuiește cu medicul ei.",
     },
     toastHeading: null,
     toast: null,
