@@ -43,7 +43,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
               testID={`tab-${name.toLowerCase()}`}
             >
               <Icon name={active ? icon : `${icon}-outline`} tone={tone} />
-              <Txt variant="tab" tone={tone}>
+              <Txt variant="tab" tone={tone} centred style={styles.name}>
                 {t(`tabs.${name}`)}
               </Txt>
             </Touch>
@@ -57,5 +57,6 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
 const useStyles = themed((palette) => ({
   bar: { backgroundColor: palette.card, borderTopWidth: 1, borderTopColor: palette.soft },
   tabs: { ...COLUMN, flexDirection: "row" },
-  tab: { flexGrow: 1, minWidth: "18%", alignItems: "center", gap: 2, paddingVertical: SPACE.s },
+  tab: { flexGrow: 1, alignItems: "center", gap: 2, paddingVertical: SPACE.s },
+  name: { minWidth: 56 },
 }));

@@ -8,6 +8,7 @@ import { leave, type ScreenProps } from "@/src/screens/routes";
 import { useDraft } from "@/src/shared/hooks/useDraft";
 import { useExpecting, usePregnancy } from "@/src/shared/hooks/usePregnancy";
 import { useWords } from "@/src/shared/i18n/useWords";
+import { useRecord } from "@/src/shared/state/collection";
 import { deleteEntry, journal, saveEntry } from "@/src/shared/state/journal";
 import { useState } from "react";
 import uuid from "react-native-uuid";
@@ -18,7 +19,7 @@ export default function EntryScreen({ navigation, route }: ScreenProps<"Entry">)
   const expecting = useExpecting();
   const owner = route.params?.id;
   // Fixed when the editor opens: midnight cannot move the week, and a second Save finds the same id.
-  const [entry] = useState(() => journal.get(owner ?? "") ?? { id: uuid.v4(), week: now.week, text: "" });
+  const [entry] = useState(() => journal.get(owner ?? "") ?? { id: uuid.v4(), week: now.week });
 
   function leaveIf(worked: boolean) {
     if (worked) leave(navigation);
@@ -28,8 +29,7 @@ export default function EntryScreen({ navigation, route }: ScreenProps<"Entry">)
   const note = useDraft({
     field: "journal",
     owner,
-    saved: entry.text,
-    saveOn: "submit",
+    saved: useRecord(journal, entry.id)?.text,
     onSave: (text) => leaveIf(saveEntry(entry.id, entry.week, text)),
   });
 

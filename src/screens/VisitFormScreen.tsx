@@ -33,7 +33,7 @@ export default function VisitFormScreen({ navigation, route }: ScreenProps<"Visi
     return true;
   }
 
-  const place = useDraft({ field: "place", owner, saved: stored?.place, saveOn: "submit", onSave: save });
+  const place = useDraft({ field: "place", owner, saved: stored?.place, onSave: save });
 
   return (
     <Page>

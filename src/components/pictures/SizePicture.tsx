@@ -1,4 +1,4 @@
-import { FLOOR, rulerFor, scaleFor, SIDE, vesselPaths } from "@/src/components/pictures/sizeLayout";
+import { drawGlasses, drawRuler, SIDE } from "@/src/components/pictures/sizeLayout";
 import type { WeekSize } from "@/src/shared/domain/content";
 import type { SizeMode } from "@/src/shared/domain/settings";
 import { formatNumber } from "@/src/shared/i18n/format";
@@ -29,17 +29,14 @@ export default function SizePicture({ size: { lengthCm, glassModel, objectModel 
     );
   }
 
-  const ruler = mode === "object" ? rulerFor(lengthCm) : null;
-  const scale = ruler?.scale ?? scaleFor(lengthCm, glassModel.heightCm * glassModel.count);
-  const vessels = ruler ? [] : vesselPaths(glassModel, scale);
-  const outline = ruler?.outline ?? vessels.map((vessel) => vessel.outline).join("");
+  const { scale, floor, outline, water } = mode === "glass" ? drawGlasses(lengthCm, glassModel) : drawRuler(lengthCm);
   const bar = lengthCm * scale;
   return (
     <View style={styles.disc} aria-hidden>
       <Svg width={SIDE} height={SIDE}>
-        {!ruler && <Path d={vessels.map(({ water }) => water).join("")} fill={palette.water} />}
+        {water && <Path d={water} fill={palette.water} />}
         <Path d={outline} fill="none" stroke={palette.ink} strokeWidth={1.75} strokeLinejoin="round" />
-        <Rect x={81} y={FLOOR - bar} width={9} height={bar} rx={4.5} fill={palette.button} stroke={palette.ink} />
+        <Rect x={81} y={floor - bar} width={9} height={bar} rx={4.5} fill={palette.button} stroke={palette.ink} />
       </Svg>
       <Text allowFontScaling={false} style={styles.figure}>
         {`${formatNumber(lengthCm, locale)}\ncm`}

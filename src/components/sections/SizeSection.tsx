@@ -20,12 +20,13 @@ const roundGrams = (grams: number) => (grams < 100 ? grams : Math.round(grams / 
 export default function SizeSection({ content, mode, onModeChange }: SizeSectionProps) {
   const { t, locale } = useWords();
   const weight = formatNumber(roundGrams(content.weightG), locale);
+  const glassDimension = content.glassModel.depthCm === null ? "length" : "height";
   return (
     <View style={styles.section} testID="week-size">
       <SizePicture size={content} mode={mode} />
       <View style={styles.words}>
         <Txt variant="lead">
-          {t(`size.lead.${mode === "glass" ? "height" : content.objectModel.dimension}`)}{" "}
+          {t(`size.lead.${mode === "glass" ? glassDimension : content.objectModel.dimension}`)}{" "}
           <Txt variant="lead" bold>
             {content[mode][locale]}
           </Txt>

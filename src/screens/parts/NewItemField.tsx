@@ -17,7 +17,7 @@ interface NewItemFieldProps {
 /** One line of text, and the button that adds it to a list. */
 export default function NewItemField({ label, testID, ...options }: NewItemFieldProps) {
   const { t } = useWords();
-  const line = useDraft({ ...options, saveOn: "add" });
+  const line = useDraft(options);
   const ready = line.filled && line.fits;
   return (
     <View style={styles.row}>

@@ -35,13 +35,11 @@ export function typedNumber(text: string): number {
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 
-/** Drops case, diacritics, hyphens and spare spaces, for searching. */
+/** Drops case, diacritics, hyphens, apostrophes and spare spaces, for searching. */
 export const fold = (text: string): string =>
   singleLine(
     text
       .normalize("NFD")
-      .replace(/[\u0300-\u036f]/g, "")
-      .replace(/[-‑–]/g, " ")
-      .replace(/’/g, "'")
+      .replace(/[\u0300-\u036f'’‑–-]/g, "")
       .toLowerCase(),
   );

@@ -1,5 +1,5 @@
 import { boundedText, isBlank, TEXT_LIMITS } from "@/src/shared/domain/typedText";
-import { draftIdOf, drafts } from "@/src/shared/state/drafts";
+import { draftIdOf, dropDraft, keepDraft, useDraftText } from "@/src/shared/state/drafts";
 import { useFormik } from "formik";
 import { useRef } from "react";
 import { object } from "yup";
@@ -12,33 +12,28 @@ interface DraftOptions {
   saved?: string;
   /** Saves the text, and says whether that worked. */
   onSave: (text: string) => boolean;
-  /** "type" saves at each keystroke. "submit" waits for `submit`, and "add" also empties the field after it. */
-  saveOn: "type" | "submit" | "add";
+  /** Saves at each keystroke, without waiting for `submit`. */
+  autosave?: boolean;
 }
 
 /** A bounded text field that loses nothing: whatever is typed and not saved is stored as a draft at once. */
-export function useDraft({ field, owner, saved = "", onSave, saveOn }: DraftOptions) {
+export function useDraft({ field, owner, saved = "", onSave, autosave }: DraftOptions) {
   const id = draftIdOf(field, owner);
+  const text = useDraftText(id) ?? saved;
   const limit = TEXT_LIMITS[field];
-  const fits = (text: string) => boundedText(limit).isValidSync(text);
-  const save = (text: string) => onSave(text) && drafts.remove(id);
-
+  const schema = boundedText(limit);
   const submitting = useRef(false);
 
   const form = useFormik({
-    initialValues: { text: drafts.get(id)?.text ?? saved },
-    validationSchema: object({ text: boundedText(limit) }),
-    validateOnChange: false,
-    onSubmit: ({ text }, { setValues }) => {
-      if (save(text) && saveOn === "add") void setValues({ text: "" });
-    },
+    initialValues: { text },
+    enableReinitialize: true,
+    validationSchema: object({ text: schema }),
+    onSubmit: () => void (onSave(text) && dropDraft(id)),
   });
 
-  function setText(text: string) {
-    void form.setValues({ text });
-    if (saveOn === "type" && fits(text) && save(text)) return;
-    if (text === saved) drafts.remove(id);
-    else drafts.put({ id, text });
+  function setText(next: string) {
+    const settled = autosave ? schema.isValidSync(next) && onSave(next) : next === saved;
+    if (!settled || !dropDraft(id)) keepDraft(id, next);
   }
 
   async function submit() {
@@ -48,14 +43,12 @@ export function useDraft({ field, owner, saved = "", onSave, saveOn }: DraftOpti
     submitting.current = false;
   }
 
-  const { text } = form.values;
   return {
-    text,
-    fits: fits(text),
+    fits: schema.isValidSync(text),
     filled: !isBlank(text),
     changed: text !== saved,
     submit: () => void submit(),
-    discard: () => drafts.remove(id),
+    discard: () => dropDraft(id),
     /** Spread into a `TextField`. */
     input: { value: text, onChangeText: setText, limit },
   };

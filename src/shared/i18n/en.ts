@@ -145,7 +145,7 @@ export const en = {
     kept: "Your notes are all still here, and the reminder is off.",
     events: "Any events that you added to your calendar from the checklist will still ring.",
     removeEvents: "Remove them from my calendar",
-    noEvents: "The app knows of none to remove.",
+    noEvents: "You have none at the moment.",
     undo: "Undo and return to the guide",
   },
   checklist: {

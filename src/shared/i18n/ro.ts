@@ -147,7 +147,7 @@ export const ro: Romanian<typeof en> = {
   changed: {
     intro:
       "Orice ai alege, ghidul săptămânal și mementoul se opresc. Însemnările tale rămân toate și poți reveni oricând.",
-    options: { born: "S-a născut bebelușul", ended: "Sarcina s-a oprit", paused: "Iau o pauză" },
+    options: { born: "S-a născut bebelușul", ended: "Sarcina s-a întrerupt", paused: "Iau o pauză" },
     heading: { born: "Felicitări amândurora", ended: "Ne pare nespus de rău", paused: "În pauză" },
     text: {
       born: "Oricum ar fi decurs nașterea, ați trecut cu toții prin multe. Ea are nevoie de tot atâta grijă ca bebelușul, iar starea ta contează și ea.",
@@ -159,7 +159,7 @@ export const ro: Romanian<typeof en> = {
     kept: "Însemnările tale sunt toate aici, iar mementoul este oprit.",
     events: "Evenimentele pe care le-ai pus în calendar din lista de făcut vor suna în continuare.",
     removeEvents: "Scoate-le din calendar",
-    noEvents: "Aplicația nu știe de niciunul pe care să îl scoată.",
+    noEvents: "Acum nu ai niciunul.",
     undo: "Anulează și revino la ghid",
   },
   checklist: {

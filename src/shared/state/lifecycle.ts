@@ -1,5 +1,6 @@
 import { sharing } from "@/src/shared/device/sharing";
 import { forgetCollections } from "@/src/shared/state/collection";
+import { forgetUnstoredDrafts } from "@/src/shared/state/drafts";
 import { NO_NOTICES, showToast, useNotices } from "@/src/shared/state/notices";
 import { syncReminder, useReminderHint } from "@/src/shared/state/reminder";
 import { loadSettings } from "@/src/shared/state/settings";
@@ -11,6 +12,7 @@ export function openData() {
   useNotices.setState(NO_NOTICES);
   useReminderHint.setState(null, true);
   forgetCollections();
+  forgetUnstoredDrafts();
   refreshToday();
   loadSettings();
 }

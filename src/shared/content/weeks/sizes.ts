@@ -96,7 +96,7 @@ export const SIZES: Readonly<Record<number, Omit<WeekSize, "measured">>> = {
     lengthCm: 6.7,
     weightG: 23,
     ...stack(1, "cappuccinoCup", "a cappuccino cup", "o ceașcă de cappuccino"),
-    ...thing(6.7, "height", "🎾", "a tennis ball", "o minge de tenis"),
+    ...thing(6.7, "height", null, "a tennis ball", "o minge de tenis"),
   },
   14: {
     lengthCm: 8.5,
@@ -113,7 +113,7 @@ export const SIZES: Readonly<Record<number, Omit<WeekSize, "measured">>> = {
   16: {
     lengthCm: 11.6,
     weightG: 100,
-    ...stack(1, "milkGlass", "a glass of milk", "un pahar de lapte"),
+    ...stack(1, "milkGlass", "a milk glass", "un pahar de lapte"),
     ...thing(11.5, "length", "🖱️", "a computer mouse", "un mouse de calculator"),
   },
   17: {
@@ -179,7 +179,7 @@ export const SIZES: Readonly<Record<number, Omit<WeekSize, "measured">>> = {
   27: {
     lengthCm: 36.6,
     weightG: 1055,
-    ...stack(3, "milkGlass", "three glasses of milk, stacked", "trei pahare de lapte suprapuse"),
+    ...stack(3, "milkGlass", "three milk glasses, stacked", "trei pahare de lapte suprapuse"),
     ...thing(36, "width", "💻", "a 15-inch laptop", "un laptop de 15 inci"),
   },
   28: {
@@ -239,7 +239,7 @@ export const SIZES: Readonly<Record<number, Omit<WeekSize, "measured">>> = {
   37: {
     lengthCm: 48.6,
     weightG: 3028,
-    ...stack(4, "milkGlass", "four glasses of milk, stacked", "patru pahare de lapte suprapuse"),
+    ...stack(4, "milkGlass", "four milk glasses, stacked", "patru pahare de lapte suprapuse"),
     ...thing(49, "width", "🖥️", "a 22-inch monitor", "un monitor de 22 de inci"),
   },
   38: {

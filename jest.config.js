@@ -1,0 +1,28 @@
+// A test process keeps the zone that it starts in. tests/support/zoneEnvironment.js can move it.
+process.env.TZ = "Europe/Bucharest";
+
+const alias = { "^@/(.*)$": "<rootDir>/$1" };
+
+/** Tests that need React Native or an Expo module end in .tsx or .phone.test.ts, and run as both phones. */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/{src,tests}/**/*.{test.tsx,phone.test.ts}"],
+  moduleNameMapper: alias,
+  setupFilesAfterEnv: ["<rootDir>/tests/support/phoneSetup.tsx"],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: "rules",
+      testEnvironment: "<rootDir>/tests/support/zoneEnvironment.js",
+      testMatch: ["<rootDir>/{src,tests}/**/*.test.ts"],
+      testPathIgnorePatterns: ["\\.phone\\.test\\.ts$"],
+      moduleNameMapper: alias,
+    },
+    phone("ios"),
+    phone("android"),
+  ],
+};

@@ -1,0 +1,13 @@
+import { defineConfig } from "@playwright/test";
+import { CHROMIUM } from "./scripts/chromium";
+import { PHONE } from "./tests/browser/driver";
+
+export default defineConfig({
+  testDir: "tests/browser",
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 240_000,
+  reporter: "list",
+  use: { ...PHONE, launchOptions: CHROMIUM, actionTimeout: 20_000 },
+  expect: { timeout: 20_000 },
+});

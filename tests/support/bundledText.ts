@@ -1,0 +1,41 @@
+import { ARTICLES } from "@/src/shared/content/articles";
+import { BAG_ITEMS } from "@/src/shared/content/bagItems";
+import { GLOSSARY } from "@/src/shared/content/glossary";
+import { PHRASES } from "@/src/shared/content/phrases";
+import { QUESTIONS } from "@/src/shared/content/questions";
+import { TASKS } from "@/src/shared/content/tasks";
+import { TOPICS } from "@/src/shared/content/topics";
+import { WARNING_SIGNS } from "@/src/shared/content/warningSigns";
+import { weekContent } from "@/src/shared/content/weeks/weekContent";
+import { en } from "@/src/shared/i18n/en";
+import { ro } from "@/src/shared/i18n/ro";
+
+export const WEEKS = Array.from({ length: 39 }, (_, index) => weekContent(index + 4));
+
+export const CONTENT = [WEEKS, ARTICLES, BAG_ITEMS, GLOSSARY, PHRASES, QUESTIONS, TASKS, TOPICS, WARNING_SIGNS];
+
+const leaves = (value) => (typeof value === "string" ? [value] : Object.values(value ?? {}).flatMap(leaves));
+
+/** Every value stored under `key`, at any depth. */
+export const collect = (value, key) =>
+  Object(value) === value
+    ? Object.entries(value).flatMap(([name, inner]) => (name === key ? leaves(inner) : collect(inner, key)))
+    : [];
+
+export const allText = (locale) => [...collect(CONTENT, locale), ...leaves({ en, ro }[locale])];
+
+export const wordCount = (text) => text.split(/\s+/).filter((word) => /[\p{L}\d]/u.test(word)).length;
+
+const lines = (locale) =>
+  allText(locale).flatMap((text) => text.split("\n").map((line) => line.replace(/^(##|-) /, "")));
+const romanian = new Set(lines("ro"));
+const english = new Set(lines("en").filter((line) => !romanian.has(line)));
+
+/** Those of `texts` that are bundled English, hold a common English word, or show a raw key. */
+export const englishAmong = (texts) =>
+  texts.filter(
+    (text) =>
+      english.has(text.trim()) ||
+      /(?<!\p{L})(the|and|your|weeks?|days?|about|due|\p{L}+day|january|june)(?!\p{L})/iu.test(text) ||
+      /{{|^[a-z]+(\.[a-zA-Z]+)+$/.test(text),
+  );
