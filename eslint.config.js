@@ -36,7 +36,7 @@ const NETWORK_MEMBERS = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ["dist", ".expo", "android", "ios", "test-results"] },
+  { ignores: ["dist", ".bench", ".expo", "android", "ios", "test-results"] },
   expo,
   { settings: { "import/resolver": { typescript: true } } },
   { files: ["*.js", "plugins/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
