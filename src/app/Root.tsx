@@ -3,27 +3,36 @@ import Gate from "@/src/app/Gate";
 import Toast from "@/src/app/Toast";
 import { useAppLifecycle } from "@/src/shared/hooks/useAppLifecycle";
 import { i18n } from "@/src/shared/i18n/i18n";
+import { WordsContext } from "@/src/shared/i18n/useWords";
 import { openData } from "@/src/shared/state/lifecycle";
+import { useSettings } from "@/src/shared/state/settings";
 import { DARK, LIGHT } from "@/src/shared/theme/palettes";
 import { PaletteContext } from "@/src/shared/theme/theme";
 import { FONT_FILES } from "@/src/shared/theme/typography";
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { useFonts } from "expo-font";
+import { loadAsync, useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
-import { I18nextProvider } from "react-i18next";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, useColorScheme, View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+const FONTS = { ...FONT_FILES, ...Ionicons.font };
+
+// The fonts load while the rest of the code starts. `useFonts` below reports a failure.
+loadAsync(FONTS).catch(() => {});
 
 export default function Root() {
   useState(openData);
   useAppLifecycle();
+  const locale = useSettings((settings) => settings.locale);
+  const { t } = useTranslation(undefined, { i18n, lng: locale });
   const palette = useColorScheme() === "dark" ? DARK : LIGHT;
-  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
+  const [fontsLoaded, fontError] = useFonts(FONTS);
   if (!fontsLoaded && !fontError) return null;
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <WordsContext value={{ t, locale }}>
       <PaletteContext value={palette}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <View style={[styles.fill, { backgroundColor: palette.page }]}>
@@ -35,7 +44,7 @@ export default function Root() {
           </View>
         </SafeAreaProvider>
       </PaletteContext>
-    </I18nextProvider>
+    </WordsContext>
   );
 }
 

@@ -4,6 +4,11 @@ import TabStack from "@/src/app/TabStack";
 import { usePalette } from "@/src/shared/theme/theme";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { Platform } from "react-native";
+import { enableScreens } from "react-native-screens";
+
+// Phones do this by default. In a browser it takes hidden tabs out of the layout and the keyboard's reach.
+if (Platform.OS === "web") enableScreens();
 
 const Tabs = createBottomTabNavigator();
 

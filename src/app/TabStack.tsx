@@ -1,3 +1,4 @@
+import DeferredWords from "@/src/app/DeferredWords";
 import KeyboardFrame from "@/src/app/KeyboardFrame";
 import type { TabName } from "@/src/app/tabs";
 import TitleHeader from "@/src/components/headers/TitleHeader";
@@ -41,7 +42,7 @@ export default function TabStack({ first }: TabStackProps) {
           {name !== "Week" && (
             <TitleHeader title={t(`titles.${name}`)} onBack={name === first ? undefined : () => leave(navigation)} />
           )}
-          {children}
+          <DeferredWords>{children}</DeferredWords>
         </KeyboardFrame>
       )}
     >

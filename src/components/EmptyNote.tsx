@@ -11,7 +11,7 @@ interface EmptyNoteProps {
 export default function EmptyNote({ icon, text }: EmptyNoteProps) {
   return (
     <View style={styles.note}>
-      <Icon name={icon} size={48} tone="outline" />
+      <Icon name={icon} size="xl" tone="outline" />
       <Txt tone="muted" centred>
         {text}
       </Txt>

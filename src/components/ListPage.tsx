@@ -10,7 +10,8 @@ export default function ListPage<Item>(props: FlatListProps<Item>) {
       contentContainerStyle={[SCROLLING.contentContainerStyle, styles.tight]}
       tabIndex={Platform.OS === "web" ? 0 : undefined}
       ListHeaderComponentStyle={styles.top}
-      initialNumToRender={8}
+      initialNumToRender={7}
+      maxToRenderPerBatch={4}
       // Android would otherwise detach a text field that the keyboard pushes out of view, and lose its focus.
       removeClippedSubviews={false}
       {...props}
@@ -22,3 +23,6 @@ const styles = StyleSheet.create({
   tight: { gap: SPACE.s },
   top: { gap: SPACE.m, paddingBottom: SPACE.s },
 });
+
+/** A `keyExtractor` for lists that swap their whole content. Refilling rows is quicker than building new ones. */
+export const byPosition = (_: unknown, index: number) => String(index);

@@ -1,11 +1,10 @@
-import type { Palette } from "@/src/shared/theme/palettes";
-import { usePalette } from "@/src/shared/theme/theme";
 import { BOLD, MAX_SCALE, TYPE, type TextVariant } from "@/src/shared/theme/typography";
+import { useToneStyles, type Tone } from "@/src/shared/theme/useToneStyles";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
 interface TxtProps extends TextProps {
   variant?: TextVariant;
-  tone?: keyof Palette;
+  tone?: Tone;
   bold?: boolean;
   centred?: boolean;
   /** Makes this a heading of that level, for screen readers. */
@@ -13,12 +12,12 @@ interface TxtProps extends TextProps {
 }
 
 export default function Txt({ variant = "body", tone = "ink", bold, centred, level, style, ...rest }: TxtProps) {
-  const color = usePalette()[tone];
+  const colour = useToneStyles()[tone];
   return (
     <Text
       {...(level && { role: "heading", "aria-level": level })}
       maxFontSizeMultiplier={MAX_SCALE[variant]}
-      style={[TYPE[variant], styles.shrink, bold && styles.bold, centred && styles.centred, { color }, style]}
+      style={[TYPE[variant], styles.shrink, bold && styles.bold, centred && styles.centred, colour, style]}
       {...rest}
     />
   );

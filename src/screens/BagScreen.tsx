@@ -2,7 +2,7 @@ import QuietButton from "@/src/components/buttons/QuietButton";
 import BagItemCard from "@/src/components/cards/BagItemCard";
 import Choice from "@/src/components/Choice";
 import EmptyNote from "@/src/components/EmptyNote";
-import ListPage from "@/src/components/ListPage";
+import ListPage, { byPosition } from "@/src/components/ListPage";
 import ProgressCapsule from "@/src/components/ProgressCapsule";
 import NewItemField from "@/src/screens/parts/NewItemField";
 import { BAG_SEGMENTS, type BagSegment } from "@/src/shared/domain/content";
@@ -28,6 +28,7 @@ export default function BagScreen() {
   return (
     <ListPage
       data={open.items}
+      keyExtractor={byPosition}
       renderItem={({ item }) => <BagItemCard item={item} onChange={updateBagItem} onDelete={bagItems.remove} />}
       ListHeaderComponent={
         <>

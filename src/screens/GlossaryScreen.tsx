@@ -1,7 +1,7 @@
 import Card from "@/src/components/cards/Card";
 import EmptyNote from "@/src/components/EmptyNote";
 import SearchField from "@/src/components/fields/SearchField";
-import ListPage from "@/src/components/ListPage";
+import ListPage, { byPosition } from "@/src/components/ListPage";
 import Txt from "@/src/components/Txt";
 import { GLOSSARY } from "@/src/shared/content/glossary";
 import { searchGlossary } from "@/src/shared/domain/glossary";
@@ -14,7 +14,7 @@ export default function GlossaryScreen() {
   return (
     <ListPage
       data={searchGlossary(GLOSSARY, query, locale)}
-      keyExtractor={({ term }) => term.en}
+      keyExtractor={byPosition}
       renderItem={({ item }) => (
         <Card look="row">
           <Txt bold level={2} testID="glossary-term">

@@ -1,6 +1,6 @@
 import PhraseCard from "@/src/components/cards/PhraseCard";
 import Choice from "@/src/components/Choice";
-import ListPage from "@/src/components/ListPage";
+import ListPage, { byPosition } from "@/src/components/ListPage";
 import WeekStepper from "@/src/components/WeekStepper";
 import type { ScreenProps } from "@/src/screens/routes";
 import { PHRASES } from "@/src/shared/content/phrases";
@@ -27,7 +27,8 @@ export default function PhrasesScreen({ route }: ScreenProps<"Phrases">) {
   return (
     <ListPage
       data={shown}
-      initialNumToRender={3}
+      keyExtractor={byPosition}
+      initialNumToRender={2}
       renderItem={({ item }) => <PhraseCard phrase={item} onCopy={(text) => void copyText(text)} />}
       ListHeaderComponent={
         <>

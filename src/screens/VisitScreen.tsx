@@ -1,7 +1,7 @@
 import CapsuleButton from "@/src/components/buttons/CapsuleButton";
 import CheckButton from "@/src/components/buttons/CheckButton";
 import ConfirmButton from "@/src/components/buttons/ConfirmButton";
-import IconButton from "@/src/components/buttons/IconButton";
+import DeleteButton from "@/src/components/buttons/DeleteButton";
 import Card from "@/src/components/cards/Card";
 import Page from "@/src/components/Page";
 import Row from "@/src/components/Row";
@@ -56,11 +56,9 @@ export default function VisitScreen({ navigation, route }: ScreenProps<"Visit">)
         {visit.ownQuestions.map((question) => (
           <Row key={question}>
             <Txt style={styles.question}>{question}</Txt>
-            <IconButton
-              bare
-              icon="trash-outline"
-              label={`${t("common.delete")}: ${question}`}
-              onPress={() => setListed(id, "ownQuestions", question, false)}
+            <DeleteButton
+              subject={question}
+              onDelete={() => setListed(id, "ownQuestions", question, false)}
               testID="question-delete"
             />
           </Row>

@@ -1,6 +1,18 @@
 import { BAG_ITEMS } from "@/src/shared/content/bagItems";
 import { PHRASES } from "@/src/shared/content/phrases";
-import { allById, byId, doubleTap, launchDueIn, pick, restart, stored, storedOf, tap, type } from "@/tests/support/app";
+import {
+  allById,
+  byId,
+  doubleTap,
+  launchDueIn,
+  pick,
+  restart,
+  stored,
+  storedOf,
+  tap,
+  type,
+  wait,
+} from "@/tests/support/app";
 import { phone } from "@/tests/support/standIns";
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
@@ -50,6 +62,12 @@ describe("the bag", () => {
     for (const text of keystrokes) await type("bag-quantity", text);
     expect(screen.getByText("Use a whole number from 1 to 99.")).toBeOnTheScreen();
     expect(stored(`bag/${BAG_ITEMS[0].id}`).qty).toBe(BAG_ITEMS[0].qty);
+  });
+
+  test("deletes one item for a double tap, though the next row takes its place", async () => {
+    await wait(1000);
+    await tap("bag-delete", "bag-delete");
+    expect(storedOf("bag")).toHaveLength(BAG_ITEMS.length - 1);
   });
 
   test("adds one tidy item for a double tap", async () => {

@@ -61,7 +61,7 @@ test("8. Custom bag item", async ({ page, open }) => {
   await expect(shown(page, "bag-count")).toHaveText("0/12");
   await row.getByTestId("bag-check").click();
   await expect(shown(page, "bag-count")).toHaveText("1/12");
-  await row.getByTestId("bag-delete").click();
+  await row.getByTestId("bag-delete").dblclick();
   await expect(shown(page, "bag-count")).toHaveText("0/11");
   await expect(row).toHaveCount(0);
 });

@@ -20,7 +20,9 @@ export const test = base.extend({
     await provide(async (records = {}) => {
       await page.clock.install({ time: NOW });
       await seed(page, records);
-      await page.goto(site, { waitUntil: "networkidle" });
+      await page.goto(site);
+      await page.getByRole("heading").first().waitFor();
+      await page.evaluate(() => document.fonts.ready);
     });
     expect(errors).toEqual([]);
   },

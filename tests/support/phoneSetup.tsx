@@ -20,7 +20,7 @@ jest.mock("expo-clipboard", () => ({
     return !phone.broken.has("copy");
   },
 }));
-jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock("expo-font", () => ({ useFonts: () => [true, null], loadAsync: async () => {} }));
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,

@@ -25,7 +25,7 @@ export default function CapsuleButton({ label, kind = "filled", icon, subject, .
       style={[styles.capsule, styles[rest.disabled ? "disabled" : kind]]}
       {...rest}
     >
-      {icon && <Icon name={icon} tone={tone} size={20} />}
+      {icon && <Icon name={icon} tone={tone} size="s" />}
       <Txt bold centred tone={tone}>
         {label}
       </Txt>

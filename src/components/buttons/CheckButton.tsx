@@ -22,7 +22,7 @@ export default function CheckButton({ checked, onChange, boxOnly, ...rest }: Che
       style={!boxOnly && styles.row}
       {...rest}
     >
-      <Icon name={checked ? "checkbox" : "square-outline"} size={28} tone={checked ? "success" : "outline"} />
+      <Icon name={checked ? "checkbox" : "square-outline"} size="l" tone={checked ? "success" : "outline"} />
       {!boxOnly && (
         <Txt tone={checked ? "muted" : "ink"} style={styles.words}>
           {rest.label}

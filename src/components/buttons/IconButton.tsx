@@ -1,11 +1,12 @@
 import Icon, { type IconName } from "@/src/components/Icon";
 import Touch from "@/src/components/Touch";
 import { themed, TOUCH } from "@/src/shared/theme/theme";
+import type { GestureResponderEvent } from "react-native";
 
 interface IconButtonProps {
   icon: IconName;
   label: string;
-  onPress: () => void;
+  onPress: (event: GestureResponderEvent) => void;
   disabled?: boolean;
   /** Leaves out the round background. */
   bare?: boolean;
@@ -16,7 +17,7 @@ export default function IconButton({ icon, bare, ...rest }: IconButtonProps) {
   const styles = useStyles();
   return (
     <Touch style={[styles.round, !bare && !rest.disabled && styles.filled]} {...rest}>
-      <Icon name={icon} size={22} tone={rest.disabled ? "soft" : bare ? "muted" : "ink"} />
+      <Icon name={icon} size="s" tone={rest.disabled ? "soft" : bare ? "muted" : "ink"} />
     </Touch>
   );
 }

@@ -30,7 +30,7 @@ export default function RowButton({ label, details = [], icon, tone = "ink", ...
           </Txt>
         ))}
       </View>
-      <Icon name="chevron-forward" size={20} tone={tone} />
+      <Icon name="chevron-forward" size="s" tone={tone} />
     </Touch>
   );
 }

@@ -1,5 +1,5 @@
 import CheckButton from "@/src/components/buttons/CheckButton";
-import IconButton from "@/src/components/buttons/IconButton";
+import DeleteButton from "@/src/components/buttons/DeleteButton";
 import Card from "@/src/components/cards/Card";
 import { useFieldStyles } from "@/src/components/fields/useFieldStyles";
 import Problem from "@/src/components/Problem";
@@ -20,7 +20,9 @@ interface BagItemCardProps {
 export default function BagItemCard({ item, onChange, onDelete }: BagItemCardProps) {
   const { t, locale } = useWords();
   const shared = useFieldStyles();
-  const [editing, setEditing] = useState<{ text: string; before: number } | null>(null);
+  const [typed, setEditing] = useState<{ id: string; text: string; before: number } | null>(null);
+  // The list reuses its rows, so this one may hold another item by now.
+  const editing = typed?.id === item.id ? typed : null;
   const name = item.label?.[locale] ?? item.customLabel;
   const refused = editing !== null && editing.text !== "" && !quantitySchema.isValidSync(typedNumber(editing.text));
 
@@ -28,7 +30,7 @@ export default function BagItemCard({ item, onChange, onDelete }: BagItemCardPro
   function type(text: string) {
     const before = editing?.before ?? item.qty;
     const qty = quantitySchema.isValidSync(typedNumber(text)) ? typedNumber(text) : before;
-    setEditing(qty === item.qty || onChange(item.id, { qty }) ? { text, before } : null);
+    setEditing(qty === item.qty || onChange(item.id, { qty }) ? { id: item.id, text, before } : null);
   }
 
   return (
@@ -53,13 +55,7 @@ export default function BagItemCard({ item, onChange, onDelete }: BagItemCardPro
           style={[TYPE.body, shared.box, styles.quantity, refused && shared.invalid]}
           testID="bag-quantity"
         />
-        <IconButton
-          bare
-          icon="trash-outline"
-          label={`${t("common.delete")}: ${name}`}
-          onPress={() => onDelete(item.id)}
-          testID="bag-delete"
-        />
+        <DeleteButton subject={name} onDelete={() => onDelete(item.id)} testID="bag-delete" />
       </View>
       {refused && <Problem>{t("bag.badQuantity", QUANTITY)}</Problem>}
     </Card>

@@ -25,7 +25,7 @@ export default function SearchField({ label, ...rest }: SearchFieldProps) {
         {...rest}
       />
       <View style={styles.icon}>
-        <Icon name="search" size={20} tone="muted" />
+        <Icon name="search" size="s" tone="muted" />
       </View>
     </View>
   );

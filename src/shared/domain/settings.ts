@@ -55,12 +55,15 @@ const FIELD_SCHEMAS: { [Field in keyof Settings]: Schema<Settings[Field]> } = {
 };
 
 /** Keeps every valid field of stored settings, and falls back on the first-launch value for each of the rest. */
-export function salvageSettings(stored: unknown, locale: Locale): { settings: Settings; damaged: boolean } {
+export function salvageSettings(stored: unknown, deviceLocale: () => Locale): { settings: Settings; damaged: boolean } {
   const found: Record<string, unknown> = Object(stored);
   const fields = Object.entries(FIELD_SCHEMAS);
   const valid = fields.filter(([name, schema]) => schema.isValidSync(found[name], { strict: true }));
-  const kept = Object.fromEntries(valid.map(([name]) => [name, found[name]]));
+  const kept: Partial<Settings> = Object.fromEntries(valid.map(([name]) => [name, found[name]]));
   // An unreadable change may have been a loss, so it becomes a pause and not a return to baby news.
   const change = found.change === undefined ? null : "paused";
-  return { settings: { ...firstSettings(locale), change, ...kept }, damaged: valid.length < fields.length };
+  return {
+    settings: { ...firstSettings(kept.locale ?? deviceLocale()), change, ...kept },
+    damaged: valid.length < fields.length,
+  };
 }

@@ -1,6 +1,7 @@
 import { en } from "@/src/shared/i18n/en";
 import { formatDay, formatNumber } from "@/src/shared/i18n/format";
 import { ro } from "@/src/shared/i18n/ro";
+import fc from "fast-check";
 
 const native = Intl.PluralRules;
 afterEach(() => {
@@ -23,6 +24,18 @@ test("dates and numbers follow the language, in any zone", () => {
   expect(formatDay("2027-06-01", "full", "ro")).toBe("marți, 1 iunie 2027");
   expect([25.6, 3620].map((value) => formatNumber(value, "en"))).toEqual(["25.6", "3,620"]);
   expect([25.6, 3620].map((value) => formatNumber(value, "ro"))).toEqual(["25,6", "3.620"]);
+});
+
+test("numbers are written as Intl writes them", () => {
+  const property = fc.property(
+    fc.nat(1e9),
+    fc.constantFrom(1, 10, 1000),
+    fc.constantFrom("en", "ro"),
+    (n, per, locale) => {
+      expect(formatNumber(n / per, locale)).toBe((n / per).toLocaleString(locale));
+    },
+  );
+  fc.assert(property, { seed: 3620, numRuns: 300 });
 });
 
 test("each Romanian string is translated and has the same blanks as the English", () => {

@@ -1,8 +1,8 @@
 import type { Locale } from "@/src/shared/domain/locale";
-import { useTranslation } from "react-i18next";
+import { i18n } from "@/src/shared/i18n/i18n";
+import { createContext, useContext } from "react";
 
-/** The translator and the current language. The caller renders again when the language changes. */
-export function useWords() {
-  const { t, i18n } = useTranslation();
-  return { t, locale: i18n.language as Locale };
-}
+export const WordsContext = createContext({ t: i18n.getFixedT("en"), locale: "en" as Locale });
+
+/** The translator and the current language. A context costs each row far less than its own subscription to i18next. */
+export const useWords = () => useContext(WordsContext);

@@ -1,6 +1,8 @@
 import { appointmentSchema, type Appointment } from "@/src/shared/domain/records";
 import { createCollection } from "@/src/shared/state/collection";
 import { dropDraftsOf } from "@/src/shared/state/drafts";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 export const appointments = createCollection({ name: "appointment", schema: appointmentSchema, idOf: ({ id }) => id });
 
@@ -34,3 +36,15 @@ export function deleteAppointment(id: string): boolean {
   if (removed) dropDraftsOf(id);
   return removed;
 }
+
+/** The ids of the appointments whose date is `wanted`, earliest first. Typing a note does not change them. */
+export const useVisitIds = (wanted: (date: string) => boolean) =>
+  useStore(
+    appointments.memory(),
+    useShallow((records) =>
+      Object.values(records)
+        .filter(({ date }) => wanted(date))
+        .sort((a, b) => Date.parse(a.date) - Date.parse(b.date))
+        .map(({ id }) => id),
+    ),
+  );

@@ -15,7 +15,7 @@ function adopt(settings: Settings) {
 }
 
 export function loadSettings() {
-  const { status, settings, damaged } = readSettings(deviceLocale());
+  const { status, settings, damaged } = readSettings(deviceLocale);
   adopt(settings);
   useStoreStatus.setState(status, true);
   if (damaged) useNotices.setState({ damaged });

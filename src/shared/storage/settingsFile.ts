@@ -10,19 +10,24 @@ export type StoreStatus = "open" | "newer" | "unreadable";
 
 const encode = (settings: Settings) => JSON.stringify({ ...settings, onboarded: settings.dueDate !== null });
 
-export function readSettings(locale: Locale): { status: StoreStatus; settings: Settings; damaged: boolean } {
-  const nothing = { settings: firstSettings(locale), damaged: false };
+/** Asking the device for its language is slow, so it is asked only where no language is stored. */
+export function readSettings(deviceLocale: () => Locale): {
+  status: StoreStatus;
+  settings: Settings;
+  damaged: boolean;
+} {
+  const nothing = () => ({ settings: firstSettings(deviceLocale()), damaged: false });
   try {
-    if (Number(store.get("format")) > FORMAT_VERSION) return { status: "newer", ...nothing };
+    if (Number(store.get("format")) > FORMAT_VERSION) return { status: "newer", ...nothing() };
 
     const raw = store.get("settings");
-    if (raw === null) return { status: "open", ...nothing };
+    if (raw === null) return { status: "open", ...nothing() };
 
-    const salvaged = salvageSettings(parseJson(raw), locale);
+    const salvaged = salvageSettings(parseJson(raw), deviceLocale);
     if (salvaged.damaged) setAside("settings", raw, encode(salvaged.settings));
     return { status: "open", ...salvaged };
   } catch {
-    return { status: "unreadable", ...nothing };
+    return { status: "unreadable", ...nothing() };
   }
 }
 
