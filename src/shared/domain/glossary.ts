@@ -4,7 +4,7 @@ import { fold } from "@/src/shared/domain/typedText";
 
 /** Terms whose name holds every typed word, A to Z, then those that match only with their definition. */
 export function searchGlossary(terms: readonly GlossaryTerm[], query: string, locale: Locale): GlossaryTerm[] {
-  const words = fold(query).split(" ");
+  const words = fold(query).split(" ").filter(Boolean);
   const matches = (text: string) => words.every((word) => fold(text).includes(word));
   const { compare } = new Intl.Collator(locale);
   const sorted = [...terms].sort((a, b) => compare(a.term[locale], b.term[locale]));
