@@ -24,6 +24,12 @@ export default function JournalScreen({ navigation, route }: ScreenProps<"Journa
   const write = expecting ? t("journal.write", { week }) : t("journal.writePlain");
   const empty = expecting ? t("journal.empty") : t("journal.emptyPlain");
 
+  function start() {
+    // The note goes under the current week, so that is the list to come back to.
+    if (only) navigation.setParams({ week });
+    navigation.navigate("Entry");
+  }
+
   return (
     <ListPage
       data={entries}
@@ -40,7 +46,7 @@ export default function JournalScreen({ navigation, route }: ScreenProps<"Journa
           <CapsuleButton
             icon="create-outline"
             label={resumable ? t("journal.resume") : write}
-            onPress={() => navigation.navigate("Entry")}
+            onPress={start}
             testID="journal-new"
           />
           {!only && (

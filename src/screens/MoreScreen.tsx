@@ -2,6 +2,7 @@ import RowButton from "@/src/components/buttons/RowButton";
 import Card from "@/src/components/cards/Card";
 import Page from "@/src/components/Page";
 import type { ScreenProps } from "@/src/screens/routes";
+import { useEnded } from "@/src/shared/hooks/usePregnancy";
 import { useWords } from "@/src/shared/i18n/useWords";
 
 const LINKS = [
@@ -14,9 +15,10 @@ const LINKS = [
 
 export default function MoreScreen({ navigation }: ScreenProps<"More">) {
   const { t } = useWords();
+  const ended = useEnded();
   return (
     <Page>
-      {LINKS.map(([name, icon]) => (
+      {LINKS.filter(([name]) => !ended || name !== "Phrases").map(([name, icon]) => (
         <Card key={name} look="row">
           <RowButton
             icon={icon}

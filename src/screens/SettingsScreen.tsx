@@ -13,7 +13,7 @@ import { useWords } from "@/src/shared/i18n/useWords";
 import { deleteEverything } from "@/src/shared/state/lifecycle";
 import { showToast } from "@/src/shared/state/notices";
 import { changeLocale, changeReminder, useReminderHint } from "@/src/shared/state/reminder";
-import { updateSettings, useSettings } from "@/src/shared/state/settings";
+import { saveDueDate, useSettings } from "@/src/shared/state/settings";
 import { useToday } from "@/src/shared/state/today";
 
 export default function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
@@ -32,10 +32,10 @@ export default function SettingsScreen({ navigation }: ScreenProps<"Settings">) 
       {/* After a change the form starts empty, so that it does not tell him how far along she would be. */}
       <DatingSection
         key={dueDate}
-        heading={t("settings.dueDate")}
+        heading={t(expecting ? "settings.dueDate" : "settings.startAgain")}
         today={today}
         stored={expecting ? dueDate : undefined}
-        onSave={(next) => updateSettings({ dueDate: next }) && showToast("saved")}
+        onSave={(next) => saveDueDate(next) && showToast("saved")}
       />
       <DisclaimerCard />
       {expecting && (

@@ -8,7 +8,7 @@ import NoteField from "@/src/screens/parts/NoteField";
 import type { ScreenProps } from "@/src/screens/routes";
 import { TASKS } from "@/src/shared/content/tasks";
 import { suggestedStart } from "@/src/shared/domain/taskReminder";
-import { usePregnancy } from "@/src/shared/hooks/usePregnancy";
+import { useEnded, usePregnancy } from "@/src/shared/hooks/usePregnancy";
 import { formatDate, formatTaskTiming } from "@/src/shared/i18n/format";
 import { useWords } from "@/src/shared/i18n/useWords";
 import { exportTask, openCalendar } from "@/src/shared/state/calendarExport";
@@ -19,6 +19,7 @@ import { useState } from "react";
 export default function TaskScreen({ route }: ScreenProps<"Task">) {
   const { t, locale } = useWords();
   const { dueDate } = usePregnancy();
+  const ended = useEnded();
   const { id } = route.params;
   const state = useRecord(taskStates, id);
   const [offer, setOffer] = useState<CalendarOffer | null>(null);
@@ -38,7 +39,7 @@ export default function TaskScreen({ route }: ScreenProps<"Task">) {
 
   return (
     <Page>
-      <Card eyebrow={formatTaskTiming(task, t)} heading={task.title[locale]}>
+      <Card eyebrow={ended ? undefined : formatTaskTiming(task, t)} heading={task.title[locale]}>
         <Txt>{task.body[locale]}</Txt>
         <CheckButton
           label={t("checklist.done")}
@@ -47,9 +48,10 @@ export default function TaskScreen({ route }: ScreenProps<"Task">) {
           testID="task-done"
         />
       </Card>
-      {offer ? (
+      {offer && (
         <CalendarSection offer={offer} onSave={(start) => void accept(start)} onCancel={() => setOffer(null)} />
-      ) : (
+      )}
+      {!offer && !ended && (
         <CapsuleButton
           icon="calendar-outline"
           label={t("checklist.addToCalendar")}

@@ -53,3 +53,10 @@ test.each([
   expect(phone.events).toEqual([]);
   expect(allById("calendar-save")).toHaveLength(1);
 });
+
+test("he is told when the alarm's time is already over", async () => {
+  jest.setSystemTime(new Date("2027-01-06T18:45"));
+  await openPicker(140);
+  expect(screen.getByText(/less than 30 minutes away/)).toBeOnTheScreen();
+  expect(byId("calendar-save")).toBeEnabled();
+});

@@ -1,5 +1,16 @@
 import { WARNING_SIGNS } from "@/src/shared/content/warningSigns";
-import { allById, byId, launchDueIn, openSettings, restart, storedOf, tap } from "@/tests/support/app";
+import {
+  allById,
+  byId,
+  launchDueIn,
+  openSettings,
+  pick,
+  restart,
+  returnToApp,
+  storedOf,
+  tap,
+  writeNote,
+} from "@/tests/support/app";
 import { storedEntry } from "@/tests/support/sampleData";
 import { phone } from "@/tests/support/standIns";
 import { screen } from "@testing-library/react-native";
@@ -16,7 +27,14 @@ test("after a loss in week 11 he sees no week, baby text, countdown, toast or re
 
   await restart();
   expect(screen.queryAllByText(/baby|toast/i)).toEqual([]);
-  for (const path of [[], ["tab-journal"], ["journal-new"], ["tab-more", "more-phrases"], ["back", "more-settings"]]) {
+  for (const path of [
+    [],
+    ["tab-journal"],
+    ["journal-new"],
+    ["tab-checklist"],
+    ["task-open"],
+    ["tab-more", "more-settings"],
+  ]) {
     await tap(...path);
     expect(screen.queryAllByText(/week \(?\d|\d weeks \d|to go$/i)).toEqual([]);
   }
@@ -30,6 +48,25 @@ test("after a loss in week 11 he sees no week, baby text, countdown, toast or re
   await tap("changed-undo");
   expect(byId("week-number")).toHaveTextContent("Week 11");
   expect(phone.scheduled).toEqual([]);
+});
+
+test("a note written long after a loss does not give the week that she would have reached", async () => {
+  await launchDueIn(200);
+  await tap("week-changed", "changed-ended");
+  await returnToApp("2027-03-06T10:00");
+  await writeNote("Two months on");
+  await tap("journal-export");
+  expect(phone.sharedFile.text).toMatch(/^Week 11\n/);
+});
+
+test("a new due date after a loss starts the guide again", async () => {
+  await launchDueIn(200);
+  await tap("week-changed", "changed-ended");
+  await returnToApp("2027-09-01T10:00");
+  await openSettings();
+  await pick("dating-date", "2028-04-12");
+  await tap("dating-save", "tab-week");
+  expect(byId("week-age")).toHaveTextContent("8 weeks 0 days");
 });
 
 test.each([

@@ -110,6 +110,25 @@ describe("appointments", () => {
     expect(screen.getByText(/^No appointments yet/)).toBeOnTheScreen();
   });
 
+  test("can be saved without a place, and have theirs cleared", async () => {
+    await tap("appointment-save", "appointment-edit");
+    await type("appointment-place", "Room 4");
+    await tap("appointment-save", "appointment-edit");
+    await type("appointment-place", "");
+    await tap("appointment-save");
+    expect(storedOf("appointment")).toMatchObject([{ place: "" }]);
+    expect(storedOf("draft")).toEqual([]);
+  });
+
+  test("keep a half-filled form through Back, until he cancels", async () => {
+    await pick("appointment-date", "2027-01-12");
+    await tap("appointment-type-other", "back", "appointment-new");
+    expect(byId("appointment-type-other")).toBeChecked();
+    expect(byId("appointment-date")).toHaveTextContent("Tuesday 12 January 2027");
+    await tap("appointment-cancel");
+    expect([...storedOf("draft"), ...storedOf("appointment")]).toEqual([]);
+  });
+
   test("refuse a place of 81 characters, and keep it", async () => {
     await type("appointment-place", "x".repeat(81));
     expect(byId("appointment-save")).toBeDisabled();

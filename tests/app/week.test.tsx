@@ -132,4 +132,9 @@ test("the links open on the viewed week, and a new note takes the current one", 
   expect(byId("journal-new")).toHaveTextContent(/Write about this week \(20\)/);
   await tap("back", "week-previous", "week-journal");
   expect(byId("journal-entry")).toHaveTextContent(/Fourteen/);
+
+  await tap("journal-new");
+  await type("journal-text", "Twenty");
+  await tap("journal-save");
+  expect(byId("journal-entry")).toHaveTextContent(/Twenty/);
 });

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { TOUR } from "../support/tour";
 
 export const PHONE = { viewport: { width: 390, height: 844 }, timezoneId: "Europe/Bucharest", locale: "en-GB" };
-export const STORAGE_PREFIX = "pregnancy-guide-dads:";
+const STORAGE_PREFIX = "pregnancy-guide-dads:";
 export const NOW = new Date("2027-01-06T10:00:00+02:00");
 
 /** Screens that are covered or in another tab stay in the document, so only what is on show counts. */

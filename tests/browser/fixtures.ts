@@ -6,7 +6,7 @@ import { NOW, seed, shown, tap } from "./driver";
 /** Gives each test `open(records)`, and fails it on any uncaught error or console error. */
 export const test = base.extend({
   site: [
-    async ({}, provide) => {
+    async ({ browserName: _ }, provide) => {
       const server = await serve("dist");
       await provide(server.url);
       server.close();

@@ -70,6 +70,19 @@ test("typing in the middle of a note keeps its place, and survives a reload", as
   await expect(shown(page, "task-note")).toHaveValue("abcd");
 });
 
+test("a second tab does not write over the first", async ({ page, context, site, open }) => {
+  await open(livedIn());
+  await tap(page, "tab-checklist", "task-open");
+  const other = await context.newPage();
+  await other.goto(site);
+  await tap(other, "tab-checklist", "task-open");
+  await shown(other, "task-note").fill("From the other tab");
+  await expect(shown(page, "task-note")).toHaveValue("From the other tab");
+  await tap(page, "task-done");
+  await expect(shown(other, "task-done")).toBeChecked();
+  await expect(shown(other, "task-note")).toHaveValue("From the other tab");
+});
+
 test("the build runs from a subfolder of another server", async ({ page }) => {
   const root = mkdtempSync(join(tmpdir(), "site-"));
   cpSync("dist", join(root, "guide"), { recursive: true });

@@ -9,7 +9,7 @@ import { topicStates, updateTopic } from "@/src/shared/state/topics";
 import { doneActions, setActionDone } from "@/src/shared/state/weekActions";
 import { store } from "@/src/shared/storage/store";
 import { disk, resetDisk } from "@/tests/support/sqlite";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 jest.unmock("@/src/shared/storage/store");
 jest.mock("expo-sqlite", () => jest.requireActual("@/tests/support/sqlite"));

@@ -7,6 +7,7 @@ export const settingsFor = (dueDate, patch = {}) => ({
     weeklyReminder: { enabled: false, weekday: 1, hour: 19, minute: 0, notificationId: null },
     sizeMode: "glass",
     change: null,
+    stoppedOn: null,
     onboarded: true,
     ...patch,
   }),

@@ -3,6 +3,7 @@ import DialogModal from "@/src/components/modals/DialogModal";
 import Txt from "@/src/components/Txt";
 import { useWords } from "@/src/shared/i18n/useWords";
 import { useState } from "react";
+import { Keyboard } from "react-native";
 
 interface ConfirmButtonProps {
   label: string;
@@ -18,9 +19,15 @@ interface ConfirmButtonProps {
 export default function ConfirmButton({ label, question, detail, answer, onConfirm, testID }: ConfirmButtonProps) {
   const { t } = useWords();
   const [asking, setAsking] = useState(false);
+
+  function ask() {
+    Keyboard.dismiss();
+    setAsking(true);
+  }
+
   return (
     <>
-      <CapsuleButton kind="danger" label={label} onPress={() => setAsking(true)} testID={testID} />
+      <CapsuleButton kind="danger" label={label} onPress={ask} testID={testID} />
       {asking && (
         <DialogModal
           destructive

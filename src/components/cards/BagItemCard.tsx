@@ -47,7 +47,7 @@ export default function BagItemCard({ item, onChange, onDelete }: BagItemCardPro
         <TextInput
           aria-label={`${t("bag.quantity")}: ${name}`}
           inputMode="numeric"
-          returnKeyType="done"
+          inputAccessoryViewButtonLabel={t("common.done")}
           selectTextOnFocus
           value={editing?.text ?? String(item.qty)}
           onChangeText={type}

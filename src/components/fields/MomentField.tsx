@@ -5,7 +5,7 @@ import { useWords } from "@/src/shared/i18n/useWords";
 
 interface MomentFieldProps {
   value: MomentInput;
-  onChange: (value: MomentInput) => void;
+  onChange: (part: keyof MomentInput, text: string) => void;
   testID: string;
 }
 
@@ -20,7 +20,7 @@ export default function MomentField({ value, onChange, testID }: MomentFieldProp
           mode={mode}
           label={t(`common.${mode}`)}
           value={value[mode]}
-          onChange={(text) => onChange({ ...value, [mode]: text })}
+          onChange={(text) => onChange(mode, text)}
           testID={`${testID}-${mode}`}
         />
       ))}

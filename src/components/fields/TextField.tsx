@@ -47,6 +47,7 @@ export default function TextField({ label, limit = Infinity, hint, roomy, ...res
 }
 
 const styles = StyleSheet.create({
-  area: { minHeight: 112, maxHeight: 240, textAlignVertical: "top" },
-  roomy: { minHeight: 200 },
+  // The text scrolls inside. A box that grew would slide under the iOS keyboard.
+  area: { height: 144, textAlignVertical: "top" },
+  roomy: { height: 216 },
 });

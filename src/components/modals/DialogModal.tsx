@@ -21,7 +21,7 @@ export default function DialogModal(props: DialogModalProps) {
   const styles = useStyles();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onCancel}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrim} contentContainerStyle={styles.centre}>
         <View style={styles.dialog}>
           <Card heading={title}>
             {children}

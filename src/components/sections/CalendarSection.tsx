@@ -5,6 +5,7 @@ import Problem from "@/src/components/Problem";
 import Row from "@/src/components/Row";
 import Txt from "@/src/components/Txt";
 import { momentInputOf, parseMoment } from "@/src/shared/domain/calendarDay";
+import { ALARM_MINUTES_BEFORE } from "@/src/shared/domain/taskReminder";
 import { useWords } from "@/src/shared/i18n/useWords";
 import { useState } from "react";
 
@@ -26,12 +27,13 @@ export default function CalendarSection({ offer, onSave, onCancel }: CalendarSec
   const { t } = useWords();
   const [input, setInput] = useState(momentInputOf(offer.start));
   const start = parseMoment(input);
-  const past = start !== null && start < offer.madeAt;
+  const minutesAway = start ? (start.getTime() - offer.madeAt.getTime()) / 60_000 : Infinity;
+  const past = minutesAway < 0;
   return (
     <Card heading={t("checklist.addToCalendar")}>
       {offer.passed && <Txt>{t("checklist.passed")}</Txt>}
-      <MomentField value={input} onChange={setInput} testID="calendar" />
-      {past && <Problem>{t("checklist.past")}</Problem>}
+      <MomentField value={input} onChange={(part, text) => setInput({ ...input, [part]: text })} testID="calendar" />
+      {minutesAway < ALARM_MINUTES_BEFORE && <Problem>{t(past ? "checklist.past" : "checklist.soon")}</Problem>}
       <Txt variant="small" tone="muted">
         {t("checklist.target", { name: offer.calendarName })}
       </Txt>

@@ -76,6 +76,7 @@ export default function DatingSection({ heading, today, stored, onSave, children
                   <TextField
                     label={t(`dating.${part}`)}
                     inputMode="numeric"
+                    inputAccessoryViewButtonLabel={t("common.done")}
                     value={values[part]}
                     onChangeText={(text) => change({ [part]: text })}
                     testID={`dating-${part}`}

@@ -3,6 +3,7 @@ import RowButton from "@/src/components/buttons/RowButton";
 import Card from "@/src/components/cards/Card";
 import Row from "@/src/components/Row";
 import type { ChecklistTask } from "@/src/shared/domain/content";
+import { useEnded } from "@/src/shared/hooks/usePregnancy";
 import { formatTaskTiming } from "@/src/shared/i18n/format";
 import { useWords } from "@/src/shared/i18n/useWords";
 import { useRecord } from "@/src/shared/state/collection";
@@ -15,6 +16,7 @@ interface TaskRowProps {
 
 export default function TaskRow({ task, onOpen }: TaskRowProps) {
   const { t, locale } = useWords();
+  const ended = useEnded();
   const done = useRecord(taskStates, task.id)?.done ?? false;
   return (
     <Card look="row" testID="task">
@@ -28,7 +30,7 @@ export default function TaskRow({ task, onOpen }: TaskRowProps) {
         />
         <RowButton
           label={task.title[locale]}
-          details={[formatTaskTiming(task, t)]}
+          details={ended ? [] : [formatTaskTiming(task, t)]}
           tone={done ? "muted" : "ink"}
           onPress={() => onOpen(task.id)}
           testID="task-open"

@@ -1,4 +1,5 @@
 import type { CalendarEvent, CalendarService } from "@/src/shared/device/services";
+import { ALARM_MINUTES_BEFORE } from "@/src/shared/domain/taskReminder";
 import { LIGHT } from "@/src/shared/theme/palettes";
 import { addMinutes } from "date-fns/addMinutes";
 import { PermissionStatus } from "expo";
@@ -6,7 +7,6 @@ import * as Calendar from "expo-calendar/legacy";
 import { Platform } from "react-native";
 
 const OWN_CALENDAR = "Pregnancy Guide Dads";
-const ALARM_MINUTES_BEFORE = 30;
 const EVENT_MINUTES = 30;
 /** Android's code and iOS's. No other error means that the event is gone. */
 const NOT_FOUND = ["E_EVENT_NOT_FOUND", "ERR_EVENT_NOT_FOUND"];

@@ -22,7 +22,7 @@ export const noonOf = (day: CalendarDay): Date => momentAt(day, "12:00");
 export const isCalendarDay = (text: string): boolean =>
   /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(noonOf(text).getTime());
 
-export const isClockTime = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+const isClockTime = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 
 export const shiftDay = (day: CalendarDay, days: number): CalendarDay => dayOf(addDays(noonOf(day), days));
 

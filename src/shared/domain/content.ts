@@ -18,9 +18,9 @@ export const PHRASE_TOPICS = [
   "waiting",
 ] as const;
 
-export type Priority = (typeof PRIORITIES)[number];
+type Priority = (typeof PRIORITIES)[number];
 export type BagSegment = (typeof BAG_SEGMENTS)[number];
-export type AppointmentType = (typeof APPOINTMENT_TYPES)[number];
+type AppointmentType = (typeof APPOINTMENT_TYPES)[number];
 export type PhraseTopic = (typeof PHRASE_TOPICS)[number];
 
 /** Keys into docs/sources.md, for the health claims in the text beside them. */

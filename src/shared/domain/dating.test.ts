@@ -1,7 +1,7 @@
 import { shiftDay } from "@/src/shared/domain/calendarDay";
 import { assessDating, blankDating, DATING_METHODS, EMBRYO_AGES } from "@/src/shared/domain/dating";
 import { inDays } from "@/tests/support/sampleData";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 const TODAY = "2027-01-06";
 const assess = (method, date, rest = {}, stored = undefined) =>

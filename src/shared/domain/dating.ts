@@ -12,7 +12,7 @@ const MOST_DAYS_AHEAD = 300;
 /** Pregnancy is counted from the last period, two weeks before conception. */
 const DAYS_BEFORE_CONCEPTION = 14;
 
-export type DatingMethod = (typeof DATING_METHODS)[number];
+type DatingMethod = (typeof DATING_METHODS)[number];
 
 /** The form as typed. Each method keeps a date of its own, since each asks about another day. */
 export interface DatingInput {
@@ -23,7 +23,7 @@ export interface DatingInput {
   embryoAge: (typeof EMBRYO_AGES)[number];
 }
 
-export type DatingProblem =
+type DatingProblem =
   | { cause: "weeks" | "days" }
   | { cause: "notADate" | "future" | "tooEarly" | "tooLate"; earliest: CalendarDay; latest: CalendarDay };
 

@@ -2,7 +2,7 @@ import { dayOf } from "@/src/shared/domain/calendarDay";
 import { assessDating, blankDating } from "@/src/shared/domain/dating";
 import { datesOfWeek, pregnancyOn, trimesterOf, turningWeekday } from "@/src/shared/domain/pregnancy";
 import { inDays } from "@/tests/support/sampleData";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 const TODAY = "2027-01-06";
 const dueIn = (days) => pregnancyOn(inDays(days), TODAY);

@@ -25,6 +25,8 @@ export interface Settings {
   sizeMode: SizeMode;
   /** What he chose under "Something has changed". */
   change: Change | null;
+  /** The day on which he told us of a birth or a loss. The weeks stop counting there. */
+  stoppedOn: CalendarDay | null;
 }
 
 export const firstSettings = (locale: Locale): Settings => ({
@@ -33,16 +35,19 @@ export const firstSettings = (locale: Locale): Settings => ({
   weeklyReminder: { enabled: false, weekday: 1, hour: 19, minute: 0, notificationId: null },
   sizeMode: "glass",
   change: null,
+  stoppedOn: null,
 });
 
 export const wholeNumber = (min: number, max: number) => number().required().integer().min(min).max(max);
 
+const dayOrNull = string()
+  .defined()
+  .nullable()
+  .test("day", (day) => day === null || isCalendarDay(day));
+
 const FIELD_SCHEMAS: { [Field in keyof Settings]: Schema<Settings[Field]> } = {
   locale: string().required().oneOf(LOCALES),
-  dueDate: string()
-    .defined()
-    .nullable()
-    .test("day", (day) => day === null || isCalendarDay(day)),
+  dueDate: dayOrNull,
   weeklyReminder: object({
     enabled: boolean().required(),
     weekday: wholeNumber(1, 7),
@@ -52,6 +57,7 @@ const FIELD_SCHEMAS: { [Field in keyof Settings]: Schema<Settings[Field]> } = {
   }).required(),
   sizeMode: string().required().oneOf(SIZE_MODES),
   change: string().defined().nullable().oneOf(CHANGES),
+  stoppedOn: dayOrNull,
 };
 
 /** Keeps every valid field of stored settings, and falls back on the first-launch value for each of the rest. */

@@ -1,6 +1,7 @@
 import { dayOf, momentAt, shiftDay, weekdayOf, type CalendarDay } from "@/src/shared/domain/calendarDay";
 import { datesOfWeek } from "@/src/shared/domain/pregnancy";
 
+export const ALARM_MINUTES_BEFORE = 30;
 const EVENING = "19:00";
 
 /** 19:00 on the Monday inside the pregnancy week or, if that has `passed`, the next 19:00. */

@@ -1,5 +1,5 @@
 import { boundedText, characterCount, opening } from "@/src/shared/domain/typedText";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 test("limits count code points", () => {
   expect(boundedText(5000).isValidSync("👶".repeat(5000))).toBe(true);

@@ -27,7 +27,8 @@ export function useDraft({ field, owner, saved = "", onSave, autosave }: DraftOp
   const form = useFormik({
     initialValues: { text },
     enableReinitialize: true,
-    validationSchema: object({ text: schema }),
+    // Formik hands an empty text to yup as undefined.
+    validationSchema: object({ text: schema.optional() }),
     onSubmit: () => void (onSave(text) && dropDraft(id)),
   });
 

@@ -157,6 +157,7 @@ export const en = {
     inCalendar: "Added to your calendar for {{moment}}.",
     target: "Goes to the calendar “{{name}}”, with the task’s title only and an alarm 30 minutes before.",
     passed: "The Monday of the suggested week has passed, so this starts at the next 19:00.",
+    soon: "That is less than 30 minutes away, so the alarm may not ring.",
     past: "That time has passed. Choose a later one.",
   },
   bag: {
@@ -244,6 +245,7 @@ export const en = {
   },
   settings: {
     dueDate: "Due date",
+    startAgain: "Start the guide again with a due date",
     reminder: "Weekly reminder",
     weekday: "Day",
     data: "Your data",

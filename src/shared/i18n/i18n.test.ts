@@ -1,7 +1,7 @@
 import { en } from "@/src/shared/i18n/en";
 import { formatDay, formatNumber } from "@/src/shared/i18n/format";
 import { ro } from "@/src/shared/i18n/ro";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 const native = Intl.PluralRules;
 afterEach(() => {

@@ -57,7 +57,7 @@ export const ro: Romanian<typeof en> = {
   onboarding: {
     top: "Săptămână de săptămână",
     bottom: "Pentru tați",
-    promise: "Fără cont, fără urmărire. Totul rămâne pe acest dispozitiv.",
+    promise: "Fără cont, fără monitorizare. Totul rămâne pe acest dispozitiv.",
     question: "Ce știți până acum?",
   },
   disclaimer: {
@@ -81,7 +81,7 @@ export const ro: Romanian<typeof en> = {
     embryo: "Vârsta embrionului la transfer",
     embryoDay: "Ziua {{day}}",
     clinicWins:
-      "Dacă medicul v-a dat o dată, aceea contează. Folosește data de la 40 de săptămâni, chiar dacă așteptați gemeni sau e programată o cezariană.",
+      "Dacă medicul a stabilit un termen, acela contează. Folosește data de la 40 de săptămâni, chiar dacă așteptați gemeni sau e programată o cezariană.",
     due: "Termen: {{date}}",
     today: "Azi sarcina are {{age}}.",
     early: "sub 4 săptămâni",
@@ -94,8 +94,8 @@ export const ro: Romanian<typeof en> = {
       days: "La zile, scrie un număr întreg între 0 și 6.",
       notADate: "Data nu este completă.",
       future: "Data aceasta este în viitor.",
-      tooEarly: "Așa, termenul ar fi trecut de mai mult de 14 zile.",
-      tooLate: "Așa, până la termen ar fi mai mult de 300 de zile.",
+      tooEarly: "Cu această dată, termenul ar fi depășit cu peste 14 zile.",
+      tooLate: "Cu această dată, până la termen ar fi mai mult de 300 de zile.",
     },
   },
   week: {
@@ -114,10 +114,11 @@ export const ro: Romanian<typeof en> = {
     progress: "Drumul până la termen",
     turns: "O săptămână nouă în fiecare {{weekday}}",
     earlyHeading: "Sunteți abia la început",
-    early: "După data ta, sarcina nu are încă 4 săptămâni. Ghidul începe cu săptămâna 4, așa că aici vezi ce urmează.",
+    early:
+      "Potrivit termenului introdus, sarcina nu are încă 4 săptămâni. Ghidul începe cu săptămâna 4, așa că aici vezi ce urmează.",
     overdue: "Termenul a trecut — actualizează-l în Setări",
     overdueNote:
-      "Se întâmplă des ca termenul să treacă. Țineți legătura îndeaproape cu medicul sau moașa și schimbă data doar dacă v-au dat alta.",
+      "Se întâmplă des ca termenul să treacă. Țineți legătura îndeaproape cu medicul sau moașa. Schimbă data doar dacă v-au dat alta.",
     postTermNote: "Dacă bebelușul nu s-a născut încă, sună azi la medicul ei sau la maternitate.",
     toast: "O urare",
     toastNote: "Ciocniți cu ce aveți în pahar, fără alcool pentru amândoi.",
@@ -147,13 +148,13 @@ export const ro: Romanian<typeof en> = {
   changed: {
     intro:
       "Orice ai alege, ghidul săptămânal și mementoul se opresc. Însemnările tale rămân toate și poți reveni oricând.",
-    options: { born: "S-a născut bebelușul", ended: "Sarcina s-a întrerupt", paused: "Iau o pauză" },
+    options: { born: "S-a născut bebelușul", ended: "Am pierdut sarcina", paused: "Iau o pauză" },
     heading: { born: "Felicitări amândurora", ended: "Ne pare nespus de rău", paused: "În pauză" },
     text: {
       born: "Oricum ar fi decurs nașterea, ați trecut cu toții prin multe. Ea are nevoie de tot atâta grijă ca bebelușul, iar starea ta contează și ea.",
       ended:
-        "Nu există un fel corect de a simți, iar pierderea este și a ta. Aici nu ai nimic de făcut. Rămâneți aproape unul de celălalt și vorbește cu un om în care ai încredere.",
-      paused: "Ghidul stă deoparte cât timp ai nevoie. Aici nu ai nimic de făcut.",
+        "Orice simți e firesc, iar pierderea este și a ta. Nu trebuie să faci nimic aici. Rămâneți aproape unul de celălalt. Vorbește și cu un om de încredere.",
+      paused: "Ghidul stă deoparte cât timp ai nevoie. Nu trebuie să faci nimic aici.",
     },
     guide: { born: "Primele săptămâni", ended: "După o pierdere" },
     kept: "Însemnările tale sunt toate aici, iar mementoul este oprit.",
@@ -171,6 +172,7 @@ export const ro: Romanian<typeof en> = {
     inCalendar: "Adăugat în calendar pentru {{moment}}.",
     target: "Ajunge în calendarul „{{name}}”, doar cu titlul și cu o alarmă cu 30 de minute înainte.",
     passed: "Ziua de luni din săptămâna sugerată a trecut, așa că îți propunem următoarea seară, la 19:00.",
+    soon: "Sunt mai puțin de 30 de minute până atunci, așa că alarma s-ar putea să nu sune.",
     past: "Ora aceasta a trecut. Alege una mai târzie.",
   },
   bag: {
@@ -194,7 +196,7 @@ export const ro: Romanian<typeof en> = {
     label: "Însemnarea ta",
     unsaved: "Are modificări nesalvate",
     draftKept: "Dacă ieși fără să salvezi, textul te așteaptă aici.",
-    discard: "Renunță la modificări",
+    discard: "Șterge modificările",
     discardQuestion: "Ștergi ce nu ai salvat?",
     discardYes: "Șterge",
     deleteQuestion: "Ștergi însemnarea?",
@@ -230,12 +232,12 @@ export const ro: Romanian<typeof en> = {
     types: { scan: "Ecografie", checkup: "Control", "antenatal class": "Curs prenatal", other: "Altceva" },
     place: "Locul",
     suggested: "Întrebări de pus",
-    tickHint: "Bifeaz-o pe fiecare după ce ai pus-o.",
+    tickHint: "Bifează fiecare întrebare după ce o pui.",
     own: "Întrebările tale",
     newQuestion: "Adaugă o întrebare",
     told: "Ce ni s-a spus",
     deleteQuestion: "Ștergi programarea?",
-    deleteDetail: "Se șterg și întrebările și notițele ei. Nu le vei mai putea recupera.",
+    deleteDetail: "Se șterg și întrebările, și notițele. Nu le vei mai putea recupera.",
   },
   together: {
     intro: "Luați temele pe rând. Răspundeți fiecare înainte să începeți să hotărâți.",
@@ -258,6 +260,7 @@ export const ro: Romanian<typeof en> = {
   },
   settings: {
     dueDate: "Termenul",
+    startAgain: "Reia ghidul cu un termen nou",
     reminder: "Memento săptămânal",
     weekday: "Ziua",
     data: "Datele tale",

@@ -25,14 +25,20 @@ export function createCollection<Item>(kind: RecordKind<Item>): Collection<Item>
     // The first use is often inside a render, where no other store may change.
     if (damaged) void Promise.resolve().then(() => useNotices.setState({ damaged }));
     if (unreadable) void Promise.resolve().then(() => useNotices.setState({ unreadable }));
-    return records;
+    return { records, whole: !unreadable };
   }
 
-  const handle = { reread: () => cache?.setState(read()), forget: () => (cache = undefined) };
+  function reread() {
+    if (!cache) return;
+    const { records, whole } = read();
+    cache.setState(whole ? records : { ...cache.getState(), ...records }, true);
+  }
+
+  const handle = { reread, forget: () => (cache = undefined) };
 
   function memory() {
     loaded.add(handle);
-    return (cache ??= createStore(read));
+    return (cache ??= createStore<RecordsById<Item>>(() => read().records));
   }
 
   const get = (id: string) => memory().getState()[id];

@@ -9,7 +9,8 @@ export const drafts = createCollection({ name: "draft", schema: draftSchema, idO
 const useUnstored = create<Record<string, string | undefined>>(() => ({}));
 
 /** `owner` is the id of the record being edited, and is left out for a new one. */
-export const draftIdOf = (field: keyof typeof TEXT_LIMITS, owner = "new") => `${field}/${owner}`;
+export const draftIdOf = (field: keyof typeof TEXT_LIMITS | "visitType" | "visitDate" | "visitTime", owner = "new") =>
+  `${field}/${owner}`;
 
 export const keepDraft = (id: string, text: string) =>
   useUnstored.setState({ [id]: drafts.put({ id, text }) ? undefined : text });

@@ -1,5 +1,5 @@
 import { sharing } from "@/src/shared/device/sharing";
-import { forgetCollections } from "@/src/shared/state/collection";
+import { forgetCollections, rereadCollections } from "@/src/shared/state/collection";
 import { forgetUnstoredDrafts } from "@/src/shared/state/drafts";
 import { NO_NOTICES, showToast, useNotices } from "@/src/shared/state/notices";
 import { syncReminder, useReminderHint } from "@/src/shared/state/reminder";
@@ -15,6 +15,12 @@ export function openData() {
   forgetUnstoredDrafts();
   refreshToday();
   loadSettings();
+}
+
+/** Takes in what another browser tab has stored, so that this one never writes an older copy over it. */
+export function rereadData() {
+  loadSettings();
+  rereadCollections();
 }
 
 /** Removes the last export and settles the reminder. It runs after launch and after "Delete all". */

@@ -4,6 +4,7 @@ import type { Change, WeeklyReminder } from "@/src/shared/domain/settings";
 import { i18n } from "@/src/shared/i18n/i18n";
 import { showToast, type MessageKey } from "@/src/shared/state/notices";
 import { updateSettings, useSettings, useStoreStatus } from "@/src/shared/state/settings";
+import { useToday } from "@/src/shared/state/today";
 import { create } from "zustand";
 
 /** Why the toggle went back to off, for Settings to show beside it. */
@@ -61,7 +62,9 @@ export function changeLocale(locale: Locale) {
 
 /** Records "Something has changed", or with null undoes it. Either way the reminder is off. */
 export function declareChange(change: Change | null): boolean {
-  const saved = updateSettings({ change, weeklyReminder: { ...wanted(), enabled: false } });
+  const stops = change === "born" || change === "ended";
+  const stoppedOn = stops ? (useSettings.getState().stoppedOn ?? useToday.getState()) : null;
+  const saved = updateSettings({ change, stoppedOn, weeklyReminder: { ...wanted(), enabled: false } });
   if (saved) void syncReminder();
   return saved;
 }

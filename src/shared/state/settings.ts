@@ -1,4 +1,5 @@
 import { deviceLocale } from "@/src/shared/device/language";
+import type { CalendarDay } from "@/src/shared/domain/calendarDay";
 import { firstSettings, type Settings } from "@/src/shared/domain/settings";
 import { i18n } from "@/src/shared/i18n/i18n";
 import { tryToSave, useNotices } from "@/src/shared/state/notices";
@@ -31,3 +32,6 @@ export function updateSettings(patch: Partial<Settings>): boolean {
 }
 
 export const isOnboarded = () => useSettings.getState().dueDate !== null;
+
+/** A new due date also ends any pause, since it may be a new pregnancy. */
+export const saveDueDate = (dueDate: CalendarDay) => updateSettings({ dueDate, change: null, stoppedOn: null });
