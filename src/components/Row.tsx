@@ -18,7 +18,7 @@ export default function Row({ even, children }: RowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACE.s },
+  row: { flexDirection: "row", alignItems: "center" },
   wrapping: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s },
   cell: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
 });

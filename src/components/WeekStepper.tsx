@@ -1,5 +1,4 @@
 import IconButton from "@/src/components/buttons/IconButton";
-import Row from "@/src/components/Row";
 import Txt from "@/src/components/Txt";
 import { LIVE_IN_BROWSER, useAnnouncement } from "@/src/components/useAnnouncement";
 import { FIRST_WEEK, LAST_WEEK } from "@/src/shared/domain/pregnancy";
@@ -20,7 +19,7 @@ export default function WeekStepper({ week, onChange, large, testID }: WeekStepp
   const title = t("week.title", { week });
   useAnnouncement(title);
   return (
-    <Row>
+    <View style={styles.row}>
       <IconButton
         icon="chevron-back"
         label={t("week.previous")}
@@ -40,8 +39,8 @@ export default function WeekStepper({ week, onChange, large, testID }: WeekStepp
         onPress={() => onChange(week + 1)}
         testID={`${testID}-next`}
       />
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ middle: { flex: 1 } });
+const styles = StyleSheet.create({ row: { flexDirection: "row", alignItems: "center" }, middle: { flex: 1 } });

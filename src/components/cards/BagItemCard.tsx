@@ -7,7 +7,7 @@ import { QUANTITY, quantitySchema, type BagItem } from "@/src/shared/domain/reco
 import { typedNumber } from "@/src/shared/domain/typedText";
 import { useWords } from "@/src/shared/i18n/useWords";
 import { SPACE } from "@/src/shared/theme/theme";
-import { TYPE } from "@/src/shared/theme/typography";
+import { textWidth, TYPE } from "@/src/shared/theme/typography";
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
@@ -63,7 +63,14 @@ export default function BagItemCard({ item, onChange, onDelete }: BagItemCardPro
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, marginRight: -SPACE.s },
-  name: { flex: 1 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignItems: "center",
+    gap: SPACE.xs,
+    marginRight: -SPACE.s,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(130) },
   quantity: { width: 48, minHeight: 44, paddingHorizontal: 0, paddingVertical: SPACE.xs, textAlign: "center" },
 });

@@ -3,12 +3,12 @@ import Card from "@/src/components/cards/Card";
 import Choice from "@/src/components/Choice";
 import PickerField from "@/src/components/fields/PickerField";
 import TextField from "@/src/components/fields/TextField";
-import Row from "@/src/components/Row";
 import DatingResultSection from "@/src/components/sections/DatingResultSection";
 import Txt from "@/src/components/Txt";
 import type { CalendarDay } from "@/src/shared/domain/calendarDay";
 import { assessDating, blankDating, DATING_METHODS, EMBRYO_AGES, type DatingInput } from "@/src/shared/domain/dating";
 import { useWords } from "@/src/shared/i18n/useWords";
+import { textWidth } from "@/src/shared/theme/typography";
 import { useFormik } from "formik";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -70,7 +70,7 @@ export default function DatingSection({ heading, today, stored, onSave, children
             <Txt variant="small" tone="muted">
               {t("dating.scanHint")}
             </Txt>
-            <Row>
+            <View style={styles.pair}>
               {(["weeks", "days"] as const).map((part) => (
                 <View key={part} style={styles.half}>
                   <TextField
@@ -83,7 +83,7 @@ export default function DatingSection({ heading, today, stored, onSave, children
                   />
                 </View>
               ))}
-            </Row>
+            </View>
           </>
         )}
         {method === "ivf" && (
@@ -113,4 +113,7 @@ export default function DatingSection({ heading, today, stored, onSave, children
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1, alignSelf: "flex-end" } });
+const styles = StyleSheet.create({
+  pair: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
+  half: { flexGrow: 1, flexBasis: textWidth(90) },
+});

@@ -6,6 +6,7 @@ import { SIZE_MODES, type SizeMode } from "@/src/shared/domain/settings";
 import { formatNumber } from "@/src/shared/i18n/format";
 import { useWords } from "@/src/shared/i18n/useWords";
 import { SPACE } from "@/src/shared/theme/theme";
+import { textWidth } from "@/src/shared/theme/typography";
 import { StyleSheet, View } from "react-native";
 
 interface SizeSectionProps {
@@ -67,6 +68,6 @@ const styles = StyleSheet.create({
     columnGap: SPACE.m,
     rowGap: SPACE.s,
   },
-  words: { flexGrow: 1, flexBasis: 160, alignItems: "flex-start", gap: 6 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(160), alignItems: "flex-start", gap: 6 },
   note: { width: "100%", paddingHorizontal: SPACE.xs },
 });

@@ -1,6 +1,6 @@
 import { Nunito_400Regular } from "@expo-google-fonts/nunito/400Regular";
 import { Nunito_700Bold } from "@expo-google-fonts/nunito/700Bold";
-import { Platform, StyleSheet, type TextStyle } from "react-native";
+import { PixelRatio, Platform, StyleSheet, type TextStyle } from "react-native";
 
 export const FONT_FILES = { Nunito_400Regular, Nunito_700Bold };
 
@@ -18,6 +18,10 @@ export const MAX_SCALE: Partial<Record<TextVariant, number>> = {
   lead: 1.6,
   tab: 1,
 };
+
+/** A width that grows with the reader's text size, so that a row wraps before its words break. */
+export const textWidth = (px: number) =>
+  web ? (`${px / 16}rem` as unknown as number) : px * PixelRatio.getFontScale();
 
 function face(fontFamily: string, size: number, leading: number, maxScale = 10): TextStyle {
   if (!web) return { fontFamily, fontSize: size, lineHeight: leading };

@@ -3,7 +3,7 @@ import type { WeekText } from "@/src/shared/domain/content";
 export const FIRST_TRIMESTER: readonly WeekText[] = [
   {
     week: 4,
-    babyHeading: { en: "Why it is already week 4", ro: "De ce e deja săptămâna 4" },
+    babyHeading: { en: "How the weeks are counted", ro: "Cum se numără săptămânile" },
     baby: {
       en: "Pregnancy is counted from the first day of her last period, so the clock starts about two weeks before conception. The embryo has only just settled into the wall of the womb. It is a flat disc of cells, fed by a tiny yolk sac, and the cells around it are beginning to build the placenta.",
       ro: "Sarcina se socotește din prima zi a ultimei menstruații, deci numărătoarea începe cu vreo două săptămâni înainte de concepție. Embrionul abia s-a prins de peretele uterului. E un disc plat de celule, hrănit de un săculeț numit sac vitelin, iar din celulele din jurul lui începe să se formeze placenta.",
