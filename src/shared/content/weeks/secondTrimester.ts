@@ -188,9 +188,9 @@ export const SECOND_TRIMESTER: readonly WeekText[] = [
       en: "The detailed scan often falls this week. It checks the baby’s organs closely but cannot find everything. Her clinic will explain the results, and may offer the whooping cough vaccine about now.",
       ro: "Morfologia de trimestrul II se face adesea în săptămânile 20-22. Verifică amănunțit organele, dar nu poate depista totul. Medicul ei vă va explica rezultatul și îi va spune când se face vaccinul împotriva tusei convulsive.",
     },
-    toastHeading: { en: "To halfway", ro: "Pentru jumătatea drumului" },
+    toastHeading: { en: "To halfway, give or take", ro: "Pentru jumătatea drumului" },
     toast: {
-      en: "To halfway, give or take. To you, who have carried every day of it, and to someone we haven’t met and already talk about all the time. There is nobody I would rather do the second half with.",
+      en: "To you, who have carried every day of it, and to someone we haven’t met and already talk about all the time. There is nobody I would rather do the second half with.",
       ro: "Am ajuns cam la jumătate. Pentru tine, care ai dus greul până aici, și pentru cineva pe care încă nu-l cunoaștem, dar despre care vorbim întruna. Cu nimeni altcineva n-aș vrea să fac restul drumului.",
     },
     sources: ["CDC-HEAR", "EMBRYO", "FEEL", "MAYO2", "NHS-PLAN", "NHS-VAX", "NHS-WK", "RO-MORF2", "UK-SCAN", "US-MSD"],

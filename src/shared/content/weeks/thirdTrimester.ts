@@ -28,8 +28,8 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     },
     toastHeading: { en: "To the last third", ro: "Pentru ultimul trimestru" },
     toast: {
-      en: "To the last third. To you, for getting through ordinary days while making a whole person at the same time. And to the one who kicks you at night: take your time, we’re still getting the place ready.",
-      ro: "Pentru ultimul trimestru. Pentru tine, care îți vezi de toate și, pe deasupra, crești un om. Și pentru cine îți dă ghionturi noaptea: nu te grăbi, încă îți pregătim locul.",
+      en: "To you, for getting through ordinary days while making a whole person at the same time. And to the one who kicks you at night: take your time, we’re still getting the place ready.",
+      ro: "Pentru tine, care îți vezi de toate și, pe deasupra, crești un om. Și pentru cine îți dă ghionturi noaptea: nu te grăbi, încă îți pregătim locul.",
     },
     sources: ["CDC-HEAR", "FEEL", "MAYO3", "MUMBABY", "NHS-DORSET", "NHS-VAX", "NHS-WK", "SIDE", "US-VISITS"],
   },
@@ -280,8 +280,8 @@ export const THIRD_TRIMESTER: readonly WeekText[] = [
     },
     toastHeading: { en: "To thirty-seven weeks", ro: "Pentru treizeci și șapte de săptămâni" },
     toast: {
-      en: "To thirty-seven weeks, and to you, who felt every one of them. I don’t know which day it will be, or how it will go. I do know whose side I’m on.",
-      ro: "Pentru cele treizeci și șapte de săptămâni și pentru tine, care le-ai simțit pe toate. Nu știu în ce zi va fi și nici cum va fi. Știu doar că sunt de partea ta.",
+      en: "To you, who felt every one of them. I don’t know which day it will be, or how it will go. I do know whose side I’m on.",
+      ro: "Pentru tine, care le-ai simțit pe toate. Nu știu în ce zi va fi și nici cum va fi. Știu doar că sunt de partea ta.",
     },
     sources: ["ACOG-TERM", "CDC-HEAR", "LAB-KING", "LAB-SOM", "NHS-37", "RO-CNAS", "US-VISITS"],
   },
