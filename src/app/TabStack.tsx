@@ -1,7 +1,5 @@
-import DeferredWords from "@/src/app/DeferredWords";
-import KeyboardFrame from "@/src/app/KeyboardFrame";
+import ScreenFrame from "@/src/app/ScreenFrame";
 import type { TabName } from "@/src/app/tabs";
-import TitleHeader from "@/src/components/headers/TitleHeader";
 import AppointmentsScreen from "@/src/screens/AppointmentsScreen";
 import BagScreen from "@/src/screens/BagScreen";
 import ChangedScreen from "@/src/screens/ChangedScreen";
@@ -13,7 +11,7 @@ import HandbookScreen from "@/src/screens/HandbookScreen";
 import JournalScreen from "@/src/screens/JournalScreen";
 import MoreScreen from "@/src/screens/MoreScreen";
 import PhrasesScreen from "@/src/screens/PhrasesScreen";
-import { leave, type Routes } from "@/src/screens/routes";
+import type { Routes } from "@/src/screens/routes";
 import SettingsScreen from "@/src/screens/SettingsScreen";
 import TaskScreen from "@/src/screens/TaskScreen";
 import TogetherScreen from "@/src/screens/TogetherScreen";
@@ -21,7 +19,6 @@ import VisitFormScreen from "@/src/screens/VisitFormScreen";
 import VisitScreen from "@/src/screens/VisitScreen";
 import WarningSignsScreen from "@/src/screens/WarningSignsScreen";
 import WeekScreen from "@/src/screens/WeekScreen";
-import { useWords } from "@/src/shared/i18n/useWords";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 interface TabStackProps {
@@ -32,18 +29,14 @@ const Stack = createNativeStackNavigator<Routes>();
 
 /** With inline requires, `getComponent` leaves a screen and its content unloaded until it is opened. */
 export default function TabStack({ first }: TabStackProps) {
-  const { t } = useWords();
   return (
     <Stack.Navigator
       initialRouteName={first}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ route: { name }, navigation, children }) => (
-        <KeyboardFrame>
-          {name !== "Week" && (
-            <TitleHeader title={t(`titles.${name}`)} onBack={name === first ? undefined : () => leave(navigation)} />
-          )}
-          <DeferredWords>{children}</DeferredWords>
-        </KeyboardFrame>
+      screenLayout={({ route: { name }, children }) => (
+        <ScreenFrame name={name} first={name === first}>
+          {children}
+        </ScreenFrame>
       )}
     >
       <Stack.Screen name="Week" getComponent={() => WeekScreen} />

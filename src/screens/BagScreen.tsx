@@ -16,6 +16,7 @@ export default function BagScreen() {
   const { t } = useWords();
   const [segment, setSegment] = useState<BagSegment>("her");
   const all = Object.values(useRecords(bagItems)).sort((a, b) => a.position - b.position);
+  // Onboarding seeds the bag. This tries again in case that write failed.
   useLayoutEffect(() => void seedBagOnce(), []);
 
   const tally = (part: BagSegment) => {

@@ -4,6 +4,7 @@ import Page from "@/src/components/Page";
 import DatingSection from "@/src/components/sections/DatingSection";
 import Txt from "@/src/components/Txt";
 import { useWords } from "@/src/shared/i18n/useWords";
+import { seedBagOnce } from "@/src/shared/state/bag";
 import { changeLocale } from "@/src/shared/state/reminder";
 import { updateSettings } from "@/src/shared/state/settings";
 import { useToday } from "@/src/shared/state/today";
@@ -26,7 +27,11 @@ export default function OnboardingScreen() {
         </View>
         <LanguageChoice onChange={changeLocale} />
       </View>
-      <DatingSection heading={t("onboarding.question")} today={today} onSave={(dueDate) => updateSettings({ dueDate })}>
+      <DatingSection
+        heading={t("onboarding.question")}
+        today={today}
+        onSave={(dueDate) => updateSettings({ dueDate }) && seedBagOnce()}
+      >
         <DisclaimerCard />
       </DatingSection>
       <Txt variant="small" tone="muted" centred>

@@ -27,7 +27,7 @@ test("the form starts on the due date, and writes nothing before Save", async ()
   expect(phone.stored.size).toBe(0);
   await tap("dating-save");
   expect(stored("settings")).toMatchObject({ locale: "ro", dueDate: "2027-06-01", onboarded: true });
-  expect(stored("format")).toBe(1);
+  expect([stored("format"), stored("bagSeeded")]).toEqual([1, true]);
 });
 
 test("the picker opens on local noon, without limits", async () => {
