@@ -17,6 +17,12 @@ export default function SlabHeader({ children }: SlabHeaderProps) {
 }
 
 const useStyles = themed((palette) => ({
-  slab: { backgroundColor: palette.card, borderBottomLeftRadius: RADIUS.slab, borderBottomRightRadius: RADIUS.slab },
+  slab: {
+    backgroundColor: palette.card,
+    zIndex: 1,
+    boxShadow: `0 1px 2px ${palette.shadow}`,
+    borderBottomLeftRadius: RADIUS.slab,
+    borderBottomRightRadius: RADIUS.slab,
+  },
   column: { ...COLUMN, paddingHorizontal: SPACE.m, paddingVertical: 12 },
 }));
